@@ -1,0 +1,3 @@
+/** Before upload, a photo is scaled down to this longest edge and saved at this JPEG quality. */
+export const PHOTO_MAX_EDGE_PX = 1600;
+export const PHOTO_JPEG_QUALITY = 0.7;
