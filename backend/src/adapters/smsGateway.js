@@ -1,0 +1,19 @@
+import {
+  assertSuccessStatus,
+  checkHttpConnection,
+  createHttpClient,
+} from './httpClient';
+
+export function createSmsGateway(settings) {
+  const sendRequest = createHttpClient(settings);
+
+  return {
+    async sendSms({ to, text }) {
+      assertSuccessStatus(
+        await sendRequest({ method: 'POST', data: { to, text } }),
+      );
+    },
+
+    checkConnection: () => checkHttpConnection(sendRequest),
+  };
+}

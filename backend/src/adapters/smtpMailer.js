@@ -1,0 +1,20 @@
+import { createTransport } from 'nodemailer';
+
+const TIMEOUT_MS = 15_000;
+
+export function createSmtpMailer({ from, transport }) {
+  const transporter = createTransport({
+    ...transport,
+    connectionTimeout: TIMEOUT_MS,
+    greetingTimeout: TIMEOUT_MS,
+    socketTimeout: TIMEOUT_MS,
+  });
+
+  return {
+    async sendMail({ to, subject, text }) {
+      await transporter.sendMail({ from, to, subject, text });
+    },
+
+    checkConnection: () => transporter.verify(),
+  };
+}

@@ -1,0 +1,49 @@
+import { randomUUID } from 'node:crypto';
+import { ProblemError } from '@badlo/domain/errors';
+import multipart from '@fastify/multipart';
+import { FastifyAdapter } from '@nestjs/platform-fastify';
+import { sendProblem } from './problem.filter';
+
+const MAX_BODY_BYTES = 64 * 1024;
+const REQUEST_TIMEOUT_MS = 180_000;
+
+export function createHttpAdapter({ tls, trustProxy }) {
+  const adapter = new FastifyAdapter({
+    https: tls,
+    trustProxy,
+    bodyLimit: MAX_BODY_BYTES,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    genReqId: () => randomUUID(),
+    frameworkErrors: (error, request, reply) =>
+      sendProblem(
+        request,
+        reply,
+        new ProblemError('request_malformed', { cause: error.message }),
+      ),
+  });
+  const fastify = adapter.getInstance();
+
+  fastify.register(multipart);
+  fastify.decorateRequest('caller', null);
+
+  // A route raises its own limit with @RouteConfig({ bodyLimit }).
+  fastify.addHook('onRoute', route => {
+    route.bodyLimit = route.config?.bodyLimit;
+  });
+
+  fastify.addHook('onRequest', (request, reply, done) => {
+    reply.header('cache-control', 'no-store');
+    reply.header('x-request-id', request.id);
+    if (request.method === 'DELETE') {
+      sendProblem(
+        request,
+        reply.header('allow', 'GET, HEAD, POST, PATCH'),
+        new ProblemError('deletion_refused'),
+      );
+    } else {
+      done();
+    }
+  });
+
+  return adapter;
+}

@@ -1,0 +1,58 @@
+import { Dependencies, Injectable } from '@nestjs/common';
+import { Database } from '../database/database';
+
+@Injectable()
+@Dependencies(Database)
+export class NoticesRepository {
+  constructor(database) {
+    this.database = database;
+  }
+
+  /** Call this with the record locked, so that sequence order equals commit order. */
+  async insertNotice(transaction, type, recordId, payload) {
+    await transaction.queryRows(
+      'INSERT INTO notices (type, record_id, payload) VALUES ($1, $2, $3)',
+      [type, recordId, payload],
+    );
+  }
+
+  /** Leases due notices that no earlier notice about the same record is ahead of. */
+  claimDueNotices(maxCount, leaseMs) {
+    return this.database.queryRows(
+      `UPDATE notices
+       SET attempt_count = attempt_count + 1, next_attempt_at = now() + $2 * interval '1 millisecond'
+       WHERE id = ANY(ARRAY(
+         SELECT id FROM notices due
+         WHERE delivered_at IS NULL AND next_attempt_at <= now()
+           AND sequence_number = (
+             SELECT min(sequence_number) FROM notices
+             WHERE record_id = due.record_id AND type = due.type AND delivered_at IS NULL
+           )
+         ORDER BY next_attempt_at LIMIT $1 FOR UPDATE SKIP LOCKED
+       ))
+       RETURNING id, type, payload, created_at AS at, attempt_count AS "attemptCount"`,
+      [maxCount, leaseMs],
+    );
+  }
+
+  async markDelivered(id) {
+    await this.database.queryRows(
+      'UPDATE notices SET delivered_at = coalesce(delivered_at, now()) WHERE id = $1',
+      [id],
+    );
+  }
+
+  async scheduleRetry(id, delayMs) {
+    await this.database.queryRows(
+      `UPDATE notices SET next_attempt_at = now() + $2 * interval '1 millisecond' WHERE id = $1`,
+      [id, delayMs],
+    );
+  }
+
+  async countUndelivered() {
+    const { count } = await this.database.queryRow(
+      'SELECT count(*) FROM notices WHERE delivered_at IS NULL',
+    );
+    return count;
+  }
+}

@@ -1,0 +1,68 @@
+import { ProblemError } from '@badlo/domain/errors';
+import { Dependencies, Injectable } from '@nestjs/common';
+import { BILLING_AUDIT_CONTEXT } from '../database/auditContext';
+import { Database } from '../database/database';
+import { LedgerRepository } from './ledger.repository';
+
+function selectEvents(events, type) {
+  return events
+    .filter(event => event.type === type)
+    .map(event => ({
+      ...event,
+      at: new Date(event.atMs),
+      note: event.note || null,
+    }));
+}
+
+function toRejections(rows, code) {
+  return rows.map(({ index }) => ({ index, problem: new ProblemError(code) }));
+}
+
+/** Stores billing's events. Each method resolves to the `{ index, problem }` of the ones that it rejects. */
+@Injectable()
+@Dependencies(Database, LedgerRepository)
+export class LedgerService {
+  constructor(database, ledger) {
+    this.database = database;
+    this.ledger = ledger;
+  }
+
+  recordLedgerEvents(events) {
+    return this.database.runTransaction(
+      BILLING_AUDIT_CONTEXT,
+      async transaction => {
+        await this.ledger.lockLedger(transaction);
+        const conflictingEntries = await this.ledger.insertEntries(
+          transaction,
+          selectEvents(events, 'wallet.entry'),
+        );
+        const conflictingBalances = await this.ledger.insertBalances(
+          transaction,
+          selectEvents(events, 'wallet.balance'),
+        );
+        await this.ledger.refreshRiderBalances(
+          transaction,
+          events.map(event => event.riderRef),
+        );
+        return [
+          ...toRejections(conflictingEntries, 'wallet_entry_conflict'),
+          ...toRejections(conflictingBalances, 'wallet_balance_conflict'),
+        ];
+      },
+    );
+  }
+
+  async recordCheckpoints(events, batchRejections) {
+    // A battery event sent with the billing key leaves no gap in the ledger.
+    const isIncomplete = batchRejections.some(
+      ({ problem }) => problem.code !== 'event_type_not_allowed',
+    );
+    if (isIncomplete)
+      return toRejections(events, 'wallet_checkpoint_incomplete');
+    const newestAt = new Date(Math.max(...events.map(event => event.atMs)));
+    await this.database.runTransaction(BILLING_AUDIT_CONTEXT, transaction =>
+      this.ledger.insertCheckpoint(transaction, newestAt),
+    );
+    return [];
+  }
+}

@@ -1,0 +1,56 @@
+import { addDays, getIndianDayStart, toIndianDay } from '@badlo/domain/days';
+import { textField, timeField } from '@badlo/domain/schemas/fields';
+import { Dependencies, Injectable } from '@nestjs/common';
+import { object } from 'yup';
+import { requireFound } from '../http/assertions';
+import { buildPage, decodeCursor } from '../http/pagination';
+import { StatementRepository } from './statement.repository';
+
+const SUMMARY_DAY_COUNT = 30;
+const FIRST_POSITION = { at: 'infinity', sortKey: '' };
+const cursorSchema = object({
+  at: timeField().required(),
+  sortKey: textField(200).required(),
+});
+
+@Injectable()
+@Dependencies(StatementRepository)
+export class StatementService {
+  constructor(statements) {
+    this.statements = statements;
+  }
+
+  async listStatement(caller, vehicleId, { kind, cursor, limit }) {
+    const position = decodeCursor(cursor, cursorSchema) ?? FIRST_POSITION;
+    const { riderRef } = requireFound(
+      await this.statements.findVehicleWallet(vehicleId, caller.zoneId),
+    );
+    return buildPage(
+      await this.statements.listLines({
+        riderRef,
+        kind,
+        position,
+        rowCount: limit + 1,
+      }),
+      limit,
+    );
+  }
+
+  async getSummary(caller, vehicleId) {
+    const { riderRef, ...wallet } = requireFound(
+      await this.statements.findVehicleWallet(vehicleId, caller.zoneId),
+    );
+    const firstDay = addDays(toIndianDay(Date.now()), 1 - SUMMARY_DAY_COUNT);
+    const since = getIndianDayStart(firstDay);
+    const [lastTopUp, totals, closingBalances] = await Promise.all([
+      this.statements.findLastTopUp(riderRef),
+      this.statements.sumEntriesSince(riderRef, since),
+      this.statements.listClosingBalances(riderRef, since, SUMMARY_DAY_COUNT),
+    ]);
+    const dailyBalances = closingBalances.map((balancePaise, index) => ({
+      day: addDays(firstDay, index),
+      balancePaise,
+    }));
+    return { ...wallet, ...totals, lastTopUp, dailyBalances };
+  }
+}
