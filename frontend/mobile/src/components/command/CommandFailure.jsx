@@ -1,0 +1,40 @@
+import { useTranslation } from 'react-i18next';
+import { useVehicleActions } from '../../hooks/useVehicleActions';
+import { translateError } from '../../locales/translateError';
+import { ActionButton } from '../common/ActionButton';
+import { Callout } from '../common/Callout';
+import { ErrorCallout } from '../common/ErrorCallout';
+
+const ISSUE_CATEGORY_BY_TYPE = {
+  unlock: 'battery_stuck',
+  issue: 'other',
+  provision_fob: 'fob_rejected',
+};
+
+/** Explains an error. For a command that failed or timed out, it offers a prefilled report. */
+export function CommandFailure({ error, vehicle }) {
+  const { t } = useTranslation();
+  const report = useVehicleActions(vehicle)('report');
+  if (!error?.command) return <ErrorCallout error={error} />;
+
+  const { type, targetId } = error.command;
+  const outcome = translateError(t, error);
+  const prefill = {
+    category: ISSUE_CATEGORY_BY_TYPE[type],
+    description: `${t(`commands.names.${type}`)} ${targetId}: ${outcome}`,
+  };
+
+  return (
+    <Callout
+      tone="error"
+      message={`${outcome} ${t(`commands.advice.${type}`)}`}
+    >
+      <ActionButton
+        variant="danger"
+        icon={report.icon}
+        label={t('commands.reportFailure')}
+        onPress={() => report.open({ prefill })}
+      />
+    </Callout>
+  );
+}

@@ -1,0 +1,39 @@
+import { StyleSheet } from 'react-native';
+import { Icon, Text, useTheme } from 'react-native-paper';
+import { Panel } from './Panel';
+import { Row } from './Row';
+
+const DEFAULT_ICONS = {
+  info: 'information',
+  neutral: 'information',
+  success: 'check-circle',
+  warning: 'alert',
+  error: 'alert-circle',
+};
+
+export function Callout({
+  message,
+  tone = 'info',
+  icon = DEFAULT_ICONS[tone],
+  children,
+}) {
+  const { container, text, strong } = useTheme().tones[tone];
+
+  return (
+    <Panel
+      style={{ backgroundColor: container }}
+      role={tone === 'error' ? 'alert' : undefined}
+      aria-live="polite"
+    >
+      <Row>
+        <Icon source={icon} size={24} color={strong} />
+        <Text variant="labelLarge" style={[styles.message, { color: text }]}>
+          {message}
+        </Text>
+      </Row>
+      {children}
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({ message: { flex: 1 } });

@@ -1,0 +1,47 @@
+import { FlatList, StyleSheet, View } from 'react-native';
+import { spacing } from '../../config/theme';
+import { useTask } from '../../hooks/useTask';
+import { LoadingBlocks } from './LoadingBlocks';
+import { QueryPlaceholder } from './QueryPlaceholder';
+import { SavedDataNote } from './SavedDataNote';
+
+/** Shows a `usePagedQuery` result, with pull to refresh and loading at the end. */
+export function PagedList({
+  query,
+  header,
+  emptyState,
+  renderItem,
+  getKey = item => item.id,
+}) {
+  const refresh = useTask();
+
+  return (
+    <FlatList
+      data={query.data}
+      keyExtractor={getKey}
+      renderItem={({ item, index }) => renderItem(item, query.data[index - 1])}
+      ListHeaderComponent={
+        <View style={styles.header}>
+          <SavedDataNote query={query} />
+          {header}
+        </View>
+      }
+      ListEmptyComponent={
+        query.data ? emptyState : <QueryPlaceholder query={query} />
+      }
+      ListFooterComponent={
+        query.isLoadingMore ? <LoadingBlocks count={1} /> : null
+      }
+      refreshing={refresh.isRunning}
+      onRefresh={() => refresh.runTask(query.refetch)}
+      onEndReached={query.loadMore}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, gap: spacing.sm, padding: spacing.lg },
+  header: { gap: spacing.md, paddingBottom: spacing.xs },
+});
