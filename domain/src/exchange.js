@@ -5,13 +5,12 @@ export const EXCHANGE_STEPS = ['scan', 'unlock', 'remove', 'issue'];
 
 /**
  * Returns the current step of a battery exchange, or 'done'. It depends only on
- * the slot's state and the scanned replacement, so any phone can resume it.
+ * the slot's state and the replacement as it was scanned, so any phone can resume it.
  */
 export function getExchangeStep(vehicle, slot, replacement) {
   const installed = vehicle.batteries.find(battery => battery.slot === slot);
-  if (!replacement) return 'scan';
+  if (!replacement || findReplacementProblem(replacement)) return 'scan';
   if (installed?.serial === replacement.serial) return 'done';
-  if (findReplacementProblem(replacement)) return 'scan';
   if (!installed) return 'issue';
   return installed.lockState === 'locked' ? 'unlock' : 'remove';
 }

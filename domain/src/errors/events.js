@@ -1,5 +1,9 @@
-/** The codes with which `POST /events` rejects single events of a batch. */
+/** The codes with which `POST /events` rejects a batch, or single events of one. */
 export const EVENT_ERRORS = {
+  event_batch_too_large: {
+    status: 413,
+    detail: 'A batch can have at most 5,000 events.',
+  },
   event_in_future: {
     status: 400,
     detail: 'The event is dated more than five minutes ahead.',

@@ -26,7 +26,9 @@ function requireInVehicle(field) {
 }
 
 export const eventBatchSchema = object({
-  events: array().max(MAX_EVENT_COUNT).required(),
+  events: array()
+    .max(MAX_EVENT_COUNT, { code: 'event_batch_too_large' })
+    .required(),
 });
 
 /** For each event type, the key scope that may send it and the schema of its fields. */
