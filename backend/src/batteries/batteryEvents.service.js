@@ -32,26 +32,24 @@ function selectNewestReadings(events, receivedAtMs) {
   });
 }
 
-function buildPlacement(
-  { serial, status, lockState, slot, atMs },
-  vehicle,
-  receivedAtMs,
-) {
-  const position = {
+function buildPlacement(event, vehicle, receivedAtMs) {
+  const { serial, status, lockState, atMs } = event;
+  const slot = vehicle && event.slot;
+  const content = [
+    toSerialKey(serial),
     status,
     lockState,
-    vehicleId: vehicle?.id,
-    slot: vehicle && slot,
-  };
+    vehicle?.registrationKey,
+    slot,
+  ];
   return {
-    ...position,
     serial,
+    status,
+    lockState,
+    slot,
+    vehicleId: vehicle?.id,
     at: new Date(Math.min(atMs, receivedAtMs)),
-    eventKey: [
-      new Date(atMs).toISOString(),
-      toSerialKey(serial),
-      ...Object.values(position),
-    ].join(' '),
+    eventKey: [new Date(atMs).toISOString(), ...content].join(' '),
   };
 }
 

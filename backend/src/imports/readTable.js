@@ -19,10 +19,15 @@ function readCsvRecords(bytes, options) {
   });
 }
 
+/** A spreadsheet keeps 15 digits of a number. A longer one is given in the notation that importers refuse. */
+function readNumberText(text) {
+  return /^\d{16,}$/.test(text) ? Number(text).toExponential() : text;
+}
+
 // A candidate is one way to read the file: a sheet of a workbook, or a CSV delimiter.
 
 async function listSheetCandidates(path) {
-  const sheets = await readWorkbook(path, { parseNumber: text => text });
+  const sheets = await readWorkbook(path, { parseNumber: readNumberText });
   return sheets.map(({ sheet, data }) => {
     const records = data.map((cells, index) => ({
       line: index + 1,
