@@ -1,3 +1,4 @@
+import { randomInt } from 'node:crypto';
 import { HOUR_MS, MINUTE_MS } from '@badlo/domain/durations';
 import {
   FIXED_CHARGES,
@@ -18,7 +19,8 @@ function buildReading(serial, socPercent, ageMs = 0) {
 /** A battery in a vehicle drains and is then swapped for a full one; one at a station charges. */
 function getNextCharge({ serial, status, socPercent }) {
   if (serial in FIXED_CHARGES) return FIXED_CHARGES[serial];
-  if (socPercent === null) return 55 + ((Number(serial.slice(-3)) * 7) % 40);
+  if (socPercent === null)
+    return status === 'in_vehicle' ? randomInt(55, 95) : 92;
   if (status !== 'in_vehicle')
     return status === 'at_station' ? Math.min(100, socPercent + 1) : socPercent;
   return socPercent > 35 ? socPercent - 1 : 98;

@@ -30,7 +30,7 @@ export function CommandFailure({ error, vehicle }) {
       message={`${outcome} ${t(`commands.advice.${type}`)}`}
     >
       <ActionButton
-        variant="danger"
+        variant="text"
         icon={report.icon}
         label={t('commands.reportFailure')}
         onPress={() => report.open({ prefill })}

@@ -24,6 +24,7 @@ function ScrollingContent({ hero, onRefresh, children }) {
 
   return (
     <ScrollView
+      tabIndex={0}
       keyboardShouldPersistTaps="handled"
       refreshControl={refreshControl}
       contentContainerStyle={styles.scrollContent}

@@ -15,7 +15,7 @@ const ACTION_NAMES = [
   'changeStatus',
 ];
 // Fits the longest word of any label at the default text size.
-const MIN_TILE_WIDTH = 96;
+const MIN_TILE_WIDTH = 108;
 
 function ActionTile({ action, width }) {
   const { colors } = useTheme();
@@ -88,7 +88,7 @@ const styles = StyleSheet.create({
     rowGap: spacing.lg,
     paddingVertical: spacing.xs,
   },
-  tile: { alignItems: 'center' },
+  tile: { alignItems: 'center', paddingHorizontal: 6 },
   iconBox: {
     width: 60,
     height: 60,

@@ -48,6 +48,11 @@ export function DiagnosisPanel({ vehicle }) {
           vehicle={vehicle}
         />
       ))}
+      {gaps && hiddenCount === 0 ? (
+        <Text variant="bodySmall" style={{ color: text }}>
+          {t('diagnosis.cannotTellMore', { gaps })}
+        </Text>
+      ) : null}
       {hiddenCount > 0 && (
         <Pressable
           role="button"

@@ -50,7 +50,11 @@ export function SignIn({ navigation }) {
 
   const footer = (
     <>
-      <ErrorCallout error={error} />
+      <ErrorCallout error={error}>
+        {error?.code === 'not_authorised' && (
+          <Text>{t('access.notAuthorisedHint')}</Text>
+        )}
+      </ErrorCallout>
       <ActionButton
         label={t('access.signIn')}
         isBusy={isRunning}

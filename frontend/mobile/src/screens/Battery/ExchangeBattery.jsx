@@ -4,6 +4,7 @@ import { useRoute } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Text } from 'react-native-paper';
+import { useSelector } from 'react-redux';
 import { BatterySummary } from '../../components/battery/BatterySummary';
 import { ExchangeSteps } from '../../components/battery/ExchangeSteps';
 import { FindReplacementButton } from '../../components/battery/FindReplacementButton';
@@ -19,11 +20,13 @@ import { useCommand } from '../../hooks/useCommand';
 import { useFinish } from '../../hooks/useFinish';
 import { useReplacementBattery } from '../../hooks/useReplacementBattery';
 import { useTask } from '../../hooks/useTask';
+import { selectIsOnline } from '../../store/slices/connectivity';
 
 function ExchangeForm({ title, vehicle }) {
   const { t } = useTranslation();
   const { params } = useRoute();
   const finishTask = useFinish();
+  const isOnline = useSelector(selectIsOnline);
   const { runTask, isRunning, error } = useTask();
   const { sendCommand, progress } = useCommand(vehicle.id);
   const removeBattery = useBatteryRemoval(vehicle.id);
@@ -66,18 +69,18 @@ function ExchangeForm({ title, vehicle }) {
     ),
     remove: (
       <>
+        <ActionButton
+          variant="tonal"
+          icon="battery-alert"
+          label={t('exchange.removedFaulty')}
+          disabled={isRunning || !isOnline}
+          onPress={() => recordRemoval('faulty')}
+        />
         <OnlineButton
           icon="battery-minus"
           label={t('exchange.removed')}
           isBusy={isRunning}
           onPress={() => recordRemoval('in_transit')}
-        />
-        <ActionButton
-          variant="tonal"
-          icon="battery-alert"
-          label={t('exchange.removedFaulty')}
-          disabled={isRunning}
-          onPress={() => recordRemoval('faulty')}
         />
       </>
     ),
