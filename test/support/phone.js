@@ -1,3 +1,6 @@
+import { join } from 'node:path';
+import { PREVIEW_DIRECTORY } from './previewServer';
+
 const ACTION_TIMEOUT_MS = 25_000;
 
 /** Opens the preview in a new browser profile, and returns what an agent can do with a phone. */
@@ -65,6 +68,19 @@ export async function openPhone(
         element => element.getBoundingClientRect().bottom <= window.innerHeight,
         toast,
       );
+    },
+
+    /** Reloads the page. The app's own files come from disk, as on a phone, so this works with the network cut. */
+    async restartApp() {
+      await page.route(/\/(phone\.html|assets\/.*)$/, route =>
+        route.fulfill({
+          path: join(
+            PREVIEW_DIRECTORY,
+            new URL(route.request().url()).pathname,
+          ),
+        }),
+      );
+      await page.reload();
     },
 
     /** Shows a code to the open scanner. */
