@@ -1,4 +1,6 @@
-import { isIPv4 } from 'node:net';
+import { isIP, isIPv4 } from 'node:net';
+
+const PRIVATE_RANGE_NAMES = ['loopback', 'uniquelocal'];
 
 export function isLoopbackHost(host) {
   return (
@@ -66,19 +68,25 @@ export function parseLogLevel(text) {
   return text;
 }
 
-/** Returns Fastify's `trustProxy` option: false, a hop count, or a list of addresses. */
+function isAddressRange(text) {
+  const [, address, prefixLength] = text.match(/^(.*?)(?:\/([1-9]\d*))?$/s);
+  const maxPrefixLength = isIPv4(address) ? 32 : 128;
+  return isIP(address) !== 0 && Number(prefixLength ?? 0) <= maxPrefixLength;
+}
+
+/**
+ * Returns Fastify's `trustProxy` option: false or a list of address ranges. Given
+ * `true`, Fastify would let a client choose its own address; given a hop count, it trusts no proxy.
+ */
 export function parseTrustProxy(text) {
-  if (text === 'false') return false;
-  // Trusting every hop would let a client choose its own address.
-  if (text === 'true') return 1;
-  if (/^\d+$/.test(text)) return Number(text);
+  if (['false', '0'].includes(text)) return false;
+  if (['true', '1'].includes(text)) return PRIVATE_RANGE_NAMES;
   const ranges = text.split(',').map(range => range.trim());
   if (
-    !ranges.every(range =>
-      /^([\da-f]*[.:][\da-f.:]+(\/\d+)?|loopback|uniquelocal)$/i.test(range),
+    !ranges.every(
+      range => PRIVATE_RANGE_NAMES.includes(range) || isAddressRange(range),
     )
-  ) {
-    throw new Error('expected true, a number of proxies, or their addresses.');
-  }
+  )
+    throw new Error("expected true, or the proxies' addresses or CIDR ranges.");
   return ranges;
 }

@@ -14,38 +14,57 @@ import {
   readRequired,
 } from './settingParsers';
 
+const SSL_MODES = [
+  'disable',
+  'no-verify',
+  'prefer',
+  'require',
+  'verify-ca',
+  'verify-full',
+];
+
 /** Returns the connection options for `pg`. */
 export function readDatabaseSettings(environment) {
   return readRequired(environment, 'DATABASE_URL', connectionString => {
     const url = parseUrl(connectionString, ['postgres', 'postgresql']);
+    const sslMode = url.searchParams.get('sslmode');
+    if (sslMode !== null && !SSL_MODES.includes(sslMode))
+      throw new Error(`expected sslmode to be one of ${SSL_MODES.join(', ')}.`);
     const host =
-      url.searchParams.get('host') ?? decodeURIComponent(url.hostname);
-    const isLocal = host === '' || host.startsWith('/') || isLoopbackHost(host);
+      url.searchParams.get('host') ||
+      decodeURIComponent(url.hostname) ||
+      environment.PGHOST ||
+      'localhost';
+    const isLocal = host.startsWith('/') || isLoopbackHost(host);
     // An sslmode in the connection string takes precedence over `ssl`.
     return { connectionString, ssl: !isLocal };
   });
 }
 
-export function readMailSettings(environment) {
-  const url = readRequired(environment, 'SMTP_URL', text =>
-    parseUrl(text, ['smtp', 'smtps']),
-  );
+/** Returns the transport options for Nodemailer. */
+function parseSmtpUrl(text) {
+  const url = parseUrl(text, ['smtp', 'smtps']);
+  if (!url.hostname) throw new Error('expected a host name.');
   return {
+    host: url.hostname.replace(/^\[|\]$/g, ''),
+    port: url.port ? Number(url.port) : undefined,
+    secure: url.protocol === 'smtps:',
+    requireTLS: !isLoopbackHost(url.hostname),
+    // A local relay usually offers STARTTLS with a certificate that cannot be verified.
+    ignoreTLS: isLoopbackHost(url.hostname),
+    auth: url.username
+      ? {
+          user: decodeURIComponent(url.username),
+          pass: decodeURIComponent(url.password),
+        }
+      : undefined,
+  };
+}
+
+export function readMailSettings(environment) {
+  return {
+    transport: readRequired(environment, 'SMTP_URL', parseSmtpUrl),
     from: readRequired(environment, 'MAIL_FROM', parseMailAddress),
-    transport: {
-      host: url.hostname.replace(/^\[|\]$/g, ''),
-      port: url.port ? Number(url.port) : undefined,
-      secure: url.protocol === 'smtps:',
-      requireTLS: !isLoopbackHost(url.hostname),
-      // A local relay usually offers STARTTLS with a certificate that cannot be verified.
-      ignoreTLS: isLoopbackHost(url.hostname),
-      auth: url.username
-        ? {
-            user: decodeURIComponent(url.username),
-            pass: decodeURIComponent(url.password),
-          }
-        : undefined,
-    },
   };
 }
 
