@@ -1,20 +1,54 @@
 import { pino } from 'pino';
 import { createAdapters } from './adapters/createAdapters';
 import { readServerSettings } from './config/settings';
+import {
+  assertDatabaseUsable,
+  assertPhotoDirectoryUsable,
+} from './config/startupChecks';
 import { createServer } from './createServer';
+
+async function startListening(server) {
+  try {
+    return await server.listen();
+  } catch (error) {
+    if (!['listen', 'getaddrinfo'].includes(error.syscall)) throw error;
+    // The API binds its port before the metrics do.
+    const names = server.app.getHttpServer().listening
+      ? 'METRICS_HOST or METRICS_PORT'
+      : 'HOST or PORT';
+    throw new Error(`${names} is not usable: ${error.message}`, {
+      cause: error,
+    });
+  }
+}
+
+/** A connection kept alive after its last response would delay the exit until its idle timeout. */
+function closeConnectionsOnShutdown(server) {
+  const fastify = server.app.getHttpAdapter().getInstance();
+  fastify.addHook('onSend', (_request, reply, _payload, done) => {
+    if (!fastify.server.listening) reply.header('connection', 'close');
+    done();
+  });
+}
 
 async function startServer() {
   const settings = readServerSettings(process.env);
+  const adapters = createAdapters(settings);
+  await assertDatabaseUsable(settings.database);
+  await assertPhotoDirectoryUsable(adapters.photoStore);
+
   const logger = pino(
     { level: settings.logLevel },
     pino.destination({ sync: false }),
   );
-  const server = await createServer({
-    settings,
-    logger,
-    adapters: createAdapters(settings),
-  });
-  logger.info({ url: await server.listen() }, 'server listening');
+  const server = await createServer({ settings, logger, adapters });
+  closeConnectionsOnShutdown(server);
+  // Nest reports http: even when its adapter serves TLS.
+  const url = (await startListening(server)).replace(
+    /^https?/,
+    settings.http.tls ? 'https' : 'http',
+  );
+  logger.info({ url }, 'server listening');
 
   for (const signal of ['SIGINT', 'SIGTERM']) {
     process.once(signal, async () => {

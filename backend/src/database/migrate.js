@@ -6,9 +6,15 @@ import { toUnavailableProblem } from './databaseErrors';
 
 const MIGRATIONS_DIRECTORY = join(__dirname, '../../../database/migrations');
 const MIGRATIONS_TABLE = 'pgmigrations';
+const CONNECT_TIMEOUT_MS = 5000;
 
 async function useClient(databaseSettings, work) {
-  const client = new Client(databaseSettings);
+  const client = new Client({
+    ...databaseSettings,
+    connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+  });
+  // A lost connection also rejects the current query, which reports it.
+  client.on('error', () => {});
   await client.connect().catch(error => {
     throw toUnavailableProblem(error);
   });
@@ -35,12 +41,18 @@ export function migrateDatabase(databaseSettings) {
   });
 }
 
+async function listAppliedMigrations(client) {
+  const table = await client.query('SELECT to_regclass($1) AS name', [
+    MIGRATIONS_TABLE,
+  ]);
+  if (table.rows[0].name === null) return [];
+  const { rows } = await client.query(`SELECT name FROM ${MIGRATIONS_TABLE}`);
+  return rows.map(row => row.name);
+}
+
 export async function listPendingMigrations(databaseSettings) {
-  const { rows } = await useClient(databaseSettings, client =>
-    client.query(`SELECT name FROM ${MIGRATIONS_TABLE}`),
-  );
-  const names = (await readdir(MIGRATIONS_DIRECTORY)).map(fileName =>
-    basename(fileName, '.sql'),
-  );
-  return names.filter(name => !rows.some(row => row.name === name));
+  const appliedNames = await useClient(databaseSettings, listAppliedMigrations);
+  return (await readdir(MIGRATIONS_DIRECTORY))
+    .map(fileName => basename(fileName, '.sql'))
+    .filter(name => !appliedNames.includes(name));
 }
