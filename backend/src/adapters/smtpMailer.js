@@ -12,7 +12,14 @@ export function createSmtpMailer({ from, transport }) {
 
   return {
     async sendMail({ to, subject, text }) {
-      await transporter.sendMail({ from, to, subject, text });
+      try {
+        await transporter.sendMail({ from, to, subject, text });
+      } catch (error) {
+        throw new Error(
+          `Sending through SMTP_URL failed: ${error.message || error.code}`,
+          { cause: error },
+        );
+      }
     },
 
     checkConnection: () => transporter.verify(),

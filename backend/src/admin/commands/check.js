@@ -17,9 +17,7 @@ async function checkDatabase(environment) {
     readDatabaseSettings(environment),
   );
   if (pendingNames.length > 0)
-    throw new Error(
-      `${pendingNames.length} migrations are pending. Run "npm run admin -- migrate".`,
-    );
+    throw new Error('migrations are pending. Run "npm run admin -- migrate".');
 }
 
 const CHECKS_BY_SETTING = {

@@ -18,6 +18,7 @@ function parseGrants(text) {
 }
 
 async function createKey(name, { scope, partner, grant }) {
+  if (!name.trim()) throw new Error('A key needs a name.');
   if (scope === 'partner' && !partner)
     throw new Error('--scope partner needs --partner <name>.');
   if (scope !== 'partner' && (partner || grant))
