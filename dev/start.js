@@ -1,5 +1,6 @@
 import { join } from 'node:path';
 import { pino } from 'pino';
+import { parsePort, readOptional } from '../backend/src/config/settingParsers';
 import { DATABASE_URL } from './postgres';
 import { startPreview } from './preview/startPreview';
 import { loadSampleFleet } from './sample/loadSampleFleet';
@@ -17,10 +18,13 @@ import { startFeeds } from './startFeeds';
 import { startServerWithFakes } from './startServerWithFakes';
 
 async function startDevelopment() {
+  const port = readOptional(process.env, 'PORT', parsePort) ?? 3000;
+  const previewPort =
+    readOptional(process.env, 'PREVIEW_PORT', parsePort) ?? 5173;
   const isSampleLoaded = await prepareSampleDatabase(DATABASE_URL);
   const server = await startServerWithFakes({
     databaseUrl: DATABASE_URL,
-    port: Number(process.env.PORT ?? 3000),
+    port,
     photoDirectory: join(__dirname, '../.cache/sample-photos'),
     tokenSecret: 'secret-for-the-sample-database-only',
     logger: pino({ level: process.env.LOG_LEVEL ?? 'warn' }),
@@ -30,10 +34,7 @@ async function startDevelopment() {
   if (!isSampleLoaded) await loadSampleFleet(server);
   await startFeeds(server, { isFirstStart: !isSampleLoaded });
   await markSampleLoaded(DATABASE_URL);
-  const previewUrl = await startPreview(
-    server,
-    Number(process.env.PREVIEW_PORT ?? 5173),
-  );
+  const previewUrl = await startPreview(server, previewPort);
 
   console.log(`
 Badlo is running with sample data.
@@ -49,6 +50,10 @@ Badlo is running with sample data.
 }
 
 startDevelopment().catch(error => {
-  console.error(error.message);
+  console.error(
+    error.code === 'EADDRINUSE'
+      ? `Port ${error.port} is in use: set PORT to a free one.`
+      : error.message,
+  );
   process.exit(1);
 });
