@@ -48,7 +48,6 @@ async function startServer() {
     /^https?/,
     settings.http.tls ? 'https' : 'http',
   );
-  logger.info({ url }, 'server listening');
 
   for (const signal of ['SIGINT', 'SIGTERM']) {
     process.once(signal, async () => {
@@ -56,6 +55,7 @@ async function startServer() {
       logger.info({ signal }, 'server stopped');
     });
   }
+  logger.info({ url }, 'server listening');
 }
 
 startServer().catch(error => {
