@@ -1,16 +1,49 @@
 // These packages ship only ES modules, which Jest cannot load untransformed.
 const ES_MODULE_PACKAGES = ['cookie', 'path-to-regexp'];
 
+// These ship JSX, Flow or ES modules, and leave compiling them to Metro.
+const REACT_NATIVE_PACKAGES = [
+  '@?react-native[^/]*',
+  '@react-navigation',
+  '@reduxjs',
+  'immer',
+  'react-redux',
+];
+
+const ignorePackagesExcept = packages => [
+  `/node_modules/(?!(.*/)?(${packages.join('|')})/)`,
+];
+
 function defineProject(displayName, directories) {
   return {
     displayName,
     testMatch: directories.map(
       directory => `<rootDir>/${directory}/**/*.test.js`,
     ),
-    transformIgnorePatterns: [
-      `/node_modules/(?!(.*/)?(${ES_MODULE_PACKAGES.join('|')})/)`,
-    ],
+    transformIgnorePatterns: ignorePackagesExcept(ES_MODULE_PACKAGES),
     setupFilesAfterEnv: ['<rootDir>/test/support/setupTests.js'],
+  };
+}
+
+/** Renders the app with React Native's own components, resolved for `platform`. */
+function defineNativeProject(platform) {
+  return {
+    displayName: platform,
+    preset: '@react-native/jest-preset',
+    haste: { defaultPlatform: platform, platforms: [platform, 'native'] },
+    testEnvironment: '<rootDir>/frontend/mobile/test/native/environment.js',
+    testMatch: ['<rootDir>/frontend/mobile/test/**/*.test.jsx'],
+    transform: {
+      '/(frontend/mobile|node_modules)/.+\\.[jt]sx?$': [
+        'babel-jest',
+        { configFile: require.resolve('./frontend/mobile/babel.config.js') },
+      ],
+      '\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer.js',
+    },
+    transformIgnorePatterns: ignorePackagesExcept([
+      ...ES_MODULE_PACKAGES,
+      ...REACT_NATIVE_PACKAGES,
+    ]),
   };
 }
 
@@ -24,6 +57,8 @@ module.exports = {
     defineProject('domain', ['domain/test']),
     defineProject('backend', ['backend/test']),
     defineProject('mobile', ['frontend/mobile/test']),
+    defineNativeProject('android'),
+    defineNativeProject('ios'),
     defineProject('browser', ['test/browser']),
     defineProject('system', ['test/system']),
   ],
