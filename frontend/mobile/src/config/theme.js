@@ -18,6 +18,8 @@ const buildFont = (fontFamily, fontSize) => ({
   fontSize,
   fontWeight: '400',
   letterSpacing: 0,
+  // Android would pad each text to this font's tallest glyph, making it 44% taller.
+  includeFontPadding: false,
 });
 
 const fonts = {

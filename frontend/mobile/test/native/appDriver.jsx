@@ -5,7 +5,7 @@ import {
   screen,
   userEvent,
 } from '@testing-library/react-native';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { createMemoryDevice } from '../../../../test/support/memoryDevice';
 import { createJpegImage } from '../../../../test/support/photos';
@@ -71,6 +71,8 @@ export async function fillField(label, text) {
 }
 
 export async function pickValue(label, value) {
+  if (Platform.OS === 'ios')
+    fireEvent.press(await screen.findByLabelText(new RegExp(`^${label}: `)));
   fireEvent(await screen.findByLabelText(label), 'valueChange', value);
 }
 

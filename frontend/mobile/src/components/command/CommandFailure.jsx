@@ -3,7 +3,6 @@ import { useVehicleActions } from '../../hooks/useVehicleActions';
 import { translateError } from '../../locales/translateError';
 import { ActionButton } from '../common/ActionButton';
 import { Callout } from '../common/Callout';
-import { ErrorCallout } from '../common/ErrorCallout';
 
 const ISSUE_CATEGORY_BY_TYPE = {
   unlock: 'battery_stuck',
@@ -11,11 +10,10 @@ const ISSUE_CATEGORY_BY_TYPE = {
   provision_fob: 'fob_rejected',
 };
 
-/** Explains an error. For a command that failed or timed out, it offers a prefilled report. */
+/** Explains a command that failed or timed out, and offers a prefilled report. */
 export function CommandFailure({ error, vehicle }) {
   const { t } = useTranslation();
   const report = useVehicleActions(vehicle)('report');
-  if (!error?.command) return <ErrorCallout error={error} />;
 
   const { type, targetId } = error.command;
   const outcome = translateError(t, error);

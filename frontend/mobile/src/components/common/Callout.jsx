@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { Icon, Text, useTheme } from 'react-native-paper';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { Panel } from './Panel';
 import { Row } from './Row';
 
@@ -18,12 +19,12 @@ export function Callout({
   children,
 }) {
   const { container, text, strong } = useTheme().tones[tone];
+  useAnnouncement(tone === 'error' && message);
 
   return (
     <Panel
       style={{ backgroundColor: container }}
       role={tone === 'error' ? 'alert' : undefined}
-      aria-live="polite"
     >
       <Row>
         <Icon source={icon} size={24} color={strong} />

@@ -1,14 +1,10 @@
-import { toIndianDay } from '@badlo/domain/days';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { Icon, Text, useTheme } from 'react-native-paper';
+import { View } from 'react-native';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useRuntime } from '../../hooks/useRuntime';
 import { FieldLabel } from './FieldLabel';
 import { FieldMessage } from './FieldMessage';
-import { Panel } from './Panel';
-import { Row } from './Row';
+import { SelectBox } from './SelectBox';
 
 /** Shows a `YYYY-MM-DD` day, and opens the platform's date picker. */
 export function DayField({
@@ -19,12 +15,9 @@ export function DayField({
   error,
   onChange,
 }) {
-  const { t } = useTranslation();
-  const { colors } = useTheme();
   const { DatePicker } = useRuntime().device;
-  const { nowMs, formatDate } = useFormatters();
+  const { formatDate } = useFormatters();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const text = day ? formatDate(day) : t('common.chooseDate');
 
   function selectDay(selectedDay) {
     setIsPickerOpen(false);
@@ -34,25 +27,16 @@ export function DayField({
   return (
     <View>
       <FieldLabel label={label} />
-      <Panel
-        aria-label={`${label}: ${text}`}
+      <SelectBox
+        label={label}
+        text={formatDate(day)}
+        icon="calendar"
+        hasError={Boolean(error)}
         onPress={() => setIsPickerOpen(!isPickerOpen)}
-        style={[
-          styles.field,
-          {
-            backgroundColor: colors.background,
-            borderColor: error ? colors.error : colors.outline,
-          },
-        ]}
-      >
-        <Row spread>
-          <Text variant="bodyLarge">{text}</Text>
-          <Icon source="calendar" size={24} color={colors.primary} />
-        </Row>
-      </Panel>
+      />
       {isPickerOpen && (
         <DatePicker
-          day={day ?? toIndianDay(nowMs)}
+          day={day}
           minimumDay={minimumDay}
           maximumDay={maximumDay}
           onSelect={selectDay}
@@ -63,7 +47,3 @@ export function DayField({
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  field: { minHeight: 56, justifyContent: 'center', borderWidth: 1 },
-});

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Text, useTheme } from 'react-native-paper';
 import { spacing } from '../../config/theme';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { translateError } from '../../locales/translateError';
 import { Caption } from './Caption';
 
@@ -9,18 +10,25 @@ import { Caption } from './Caption';
 export function FieldMessage({ label, error, hint }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const message =
+    error &&
+    translateError(t, {
+      code: error.code,
+      params: { ...error.params, field: label },
+    });
+  useAnnouncement(message);
 
   if (!error)
     return hint ? <Caption style={styles.message}>{hint}</Caption> : null;
-  const { code, params } = error;
+
   return (
     <Text
       variant="labelMedium"
       role="alert"
-      aria-live="polite"
+
       style={[styles.message, { color: colors.error }]}
     >
-      {translateError(t, { code, params: { ...params, field: label } })}
+      {message}
     </Text>
   );
 }

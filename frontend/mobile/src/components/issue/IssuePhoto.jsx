@@ -34,6 +34,7 @@ export function IssuePhoto({ photo, label, resizeMode, style }) {
   if (uri)
     return (
       <Image
+        accessible
         source={{ uri }}
         aria-label={label}
         resizeMode={resizeMode}

@@ -8,12 +8,14 @@ import {
 import { useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing } from '../../config/theme';
+import { useFocusedFieldScroll } from '../../hooks/useFocusedFieldScroll';
 import { useTask } from '../../hooks/useTask';
 import { ConnectionBanner } from './ConnectionBanner';
 import { NavyHeader } from './NavyHeader';
 import { TitleBar } from './TitleBar';
 
 function ScrollingContent({ hero, onRefresh, children }) {
+  const scrollProps = useFocusedFieldScroll();
   const refresh = useTask();
   const refreshControl = onRefresh && (
     <RefreshControl
@@ -24,6 +26,7 @@ function ScrollingContent({ hero, onRefresh, children }) {
 
   return (
     <ScrollView
+      {...scrollProps}
       tabIndex={0}
       keyboardShouldPersistTaps="handled"
       refreshControl={refreshControl}
@@ -54,6 +57,7 @@ export function ScreenLayout({
   return (
     <KeyboardAvoidingView
       behavior="padding"
+      keyboardVerticalOffset={-insets.bottom}
       style={[styles.screen, { backgroundColor: colors.background }]}
     >
       <View style={{ paddingTop: insets.top, backgroundColor: colors.primary }}>

@@ -1,5 +1,6 @@
 import { CommandFailure } from '../command/CommandFailure';
 import { CommandProgress } from '../command/CommandProgress';
+import { ErrorCallout } from '../common/ErrorCallout';
 import { ScreenLayout } from '../layout/ScreenLayout';
 import { VehicleIdentity } from './VehicleIdentity';
 
@@ -12,10 +13,20 @@ export function TaskLayout({
   footer,
   children,
 }) {
+  // A plain error stands by the button, because the form may be scrolled when it comes.
+  const footerWithError = (
+    <>
+      {!error?.command && <ErrorCallout error={error} />}
+      {footer}
+    </>
+  );
+
   return (
-    <ScreenLayout title={title} footer={progress ? null : footer}>
+    <ScreenLayout title={title} footer={progress ? null : footerWithError}>
       <VehicleIdentity vehicle={vehicle} />
-      <CommandFailure error={error} vehicle={vehicle} />
+      {error?.command ? (
+        <CommandFailure error={error} vehicle={vehicle} />
+      ) : null}
       {progress ? <CommandProgress {...progress} /> : children}
     </ScreenLayout>
   );

@@ -14,9 +14,8 @@ import { ScreenLayout } from '../../components/layout/ScreenLayout';
 import { useRuntime } from '../../hooks/useRuntime';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 
-function ManualEntry({ subject, cameraState, onCode }) {
+function ManualEntry({ subject, cameraState, onCode, onOpenSettings }) {
   const { t } = useTranslation();
-  const { camera } = useRuntime().device;
   const form = useSchemaForm(searchQuerySchema, { q: '' });
   const submitCode = form.handleSubmit(({ q }) => onCode(q));
 
@@ -41,7 +40,7 @@ function ManualEntry({ subject, cameraState, onCode }) {
             <ActionButton
               variant="text"
               label={t('scanner.openSettings')}
-              onPress={camera.openSettings}
+              onPress={onOpenSettings}
             />
           )}
         </Callout>
@@ -82,12 +81,19 @@ export function Scanner({ navigation, route }) {
     );
   }
 
+  // Closing the scanner makes the next scan check the permission afresh.
+  function openSettings() {
+    camera.openSettings();
+    navigation.goBack();
+  }
+
   if (cameraState !== 'requesting' && cameraState !== 'granted') {
     return (
       <ManualEntry
         subject={subject}
         cameraState={cameraState}
         onCode={returnCode}
+        onOpenSettings={openSettings}
       />
     );
   }
