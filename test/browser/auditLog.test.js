@@ -57,6 +57,14 @@ test.each([
   await phone.expectText(unlockSentence);
 });
 
+test('scrolling reaches entries beyond the first page', async () => {
+  for (let count = 10; count < 40; count += 1)
+    await zone.agent.post('/keyfobs/validate', { uid: `ABCDEF${count}` });
+  await phone.chooseOption('Today');
+  await phone.expectText(`${zone.agent.name} validated fob ABCDEF39`);
+  await phone.scrollToText(unlockSentence);
+});
+
 test('an entry shows what changed, its steps and its place, and no id', async () => {
   await phone.tapButton(unlockSentence);
   for (const text of [

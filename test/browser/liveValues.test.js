@@ -137,9 +137,7 @@ describe('the statement', () => {
   });
 
   test('loads the next page when scrolled', async () => {
-    await phone.page.mouse.move(180, 600);
-    while (!(await phone.getText('Balance ₹777.00').isVisible()))
-      await phone.page.mouse.wheel(0, 600);
+    await phone.scrollToText('Balance ₹777.00');
     await phone.expectText(`Ref ${vehicle.rider.ref}-UPI`);
   });
 

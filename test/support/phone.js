@@ -1,5 +1,6 @@
 import { join } from 'node:path';
 import { PREVIEW_DIRECTORY } from './previewServer';
+import { waitUntil } from './waitUntil';
 
 const ACTION_TIMEOUT_MS = 25_000;
 
@@ -58,6 +59,15 @@ export async function openPhone(
         entry => localStorage.setItem(...entry),
         [`control:${name}`, value],
       ),
+
+    /** Scrolls a list until it renders `text`, and fails if it never does. */
+    async scrollToText(text) {
+      await page.mouse.move(width / 2, height - 50);
+      await waitUntil(async () => {
+        await page.mouse.wheel(0, height);
+        return getText(text).isVisible();
+      });
+    },
 
     async expectToast(text) {
       const toast = await page

@@ -1,7 +1,7 @@
 import { MINUTE_MS } from '@badlo/domain/durations';
 
-const REFRESH_AFTER_MS = MINUTE_MS;
-const MAX_FIX_AGE_MS = 10 * MINUTE_MS;
+const REFRESH_AFTER_MS = MINUTE_MS / 2;
+const MAX_FIX_AGE_MS = 3 * MINUTE_MS;
 
 /** Remembers the phone's last position, so that no write has to wait for one. */
 export function createLocationTracker(deviceLocation) {
@@ -20,16 +20,19 @@ export function createLocationTracker(deviceLocation) {
     pendingFix = null;
   }
 
+  /** Returns `{ lat, lng }`, or null if there is no recent fix. */
+  const getRecentPosition = () =>
+    getFixAgeMs() <= MAX_FIX_AGE_MS ? fix.position : null;
+
   return {
-    /** Returns `{ lat, lng }`, or null if there is no recent fix. */
-    getRecentPosition: () =>
-      getFixAgeMs() <= MAX_FIX_AGE_MS ? fix.position : null,
+    getRecentPosition,
 
     /** Asks for permission only the first time, or when the person requests it. */
     async refreshPosition({ isRequested = false } = {}) {
       if (getFixAgeMs() > REFRESH_AFTER_MS)
         pendingFix ??= takeFix(isRequested || !hasPrompted);
       await pendingFix;
+      return getRecentPosition();
     },
   };
 }

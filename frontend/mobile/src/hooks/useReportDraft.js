@@ -5,6 +5,10 @@ import { getReportDraftKey } from '../offline/drafts';
 import { useRuntime } from './useRuntime';
 import { useSchemaForm } from './useSchemaForm';
 
+function appendOnce(text = '', line = '') {
+  return text.includes(line) ? text : `${text}\n${line}`.trim();
+}
+
 function getInitialValues(
   { device, drafts },
   { vehicle, prefill, refusedItem },
@@ -22,9 +26,7 @@ function getInitialValues(
     vehicle: draft?.vehicle ?? vehicle,
     photoIds: draft?.photoIds ?? [],
     category: draft?.category || prefill?.category || '',
-    description: [draft?.description, prefill?.description]
-      .filter(Boolean)
-      .join('\n'),
+    description: appendOnce(draft?.description, prefill?.description),
   };
 }
 

@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { Text } from 'react-native-paper';
 import { useFormatters } from '../../hooks/useFormatters';
 import { Caption } from '../common/Caption';
-import { LinkPanel } from '../common/LinkPanel';
+import { IconDisc } from '../common/IconDisc';
+import { Panel } from '../common/Panel';
 import { Row } from '../common/Row';
 import { Tag } from '../common/Tag';
 import { describeEntry } from './describeEntry';
@@ -18,16 +19,14 @@ export function AuditLine({ entry }) {
   );
 
   return (
-    <LinkPanel
-      icon={icon}
-      onPress={() => navigation.navigate('AuditEntry', { entry })}
-    >
+    <Panel onPress={() => navigation.navigate('AuditEntry', { entry })}>
       <Text variant="titleSmall">{sentence}</Text>
-      {reason ? <Text>{t('audit.because', { reason })}</Text> : null}
       <Row wrap>
+        <IconDisc icon={icon} size={26} />
         <Caption>{formatTime(entry.at)}</Caption>
         {outcome ? <Tag {...outcome} /> : null}
+        {reason ? <Caption>{t('audit.because', { reason })}</Caption> : null}
       </Row>
-    </LinkPanel>
+    </Panel>
   );
 }

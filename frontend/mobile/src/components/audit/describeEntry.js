@@ -112,7 +112,8 @@ export function describeEntry(formatters, entry) {
     after[field] &&
     formatValue(formatters, entityType, labels, field, after[field]);
   const actor = labels[entry.actorId] ?? t(`audit.sources.${entry.source}`);
-  const vehicle = labels[entry.vehicleId];
+  // No-break spaces keep a registration on one line.
+  const vehicle = labels[entry.vehicleId]?.replaceAll(' ', '\u00a0');
 
   return {
     icon: ENTITY_ICONS[action.split('.')[0]] ?? 'cog',

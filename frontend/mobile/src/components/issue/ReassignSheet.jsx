@@ -21,6 +21,7 @@ export function ReassignSheet({ issue, onReassign, onClose }) {
   return (
     <ConfirmSheet
       title={t('issues.reassignTitle', { registration: issue.registration })}
+      message={issue.riderName}
       confirmLabel={t('issues.reassign')}
       canConfirm={assigneeId !== null}
       onConfirm={() => onReassign(assigneeId)}

@@ -79,6 +79,9 @@ function ProvisionForm({ title, vehicle }) {
   const validateUid = () =>
     runTask(form.handleSubmit(values => validateKeyfob(values).unwrap()));
 
+  const finishProvisioning = () =>
+    finishTask(t('keyfob.provisioned', { uid: keyfob.uid }));
+
   async function provisionKeyfob() {
     if (uidToReplace)
       await disableKeyfob({
@@ -90,7 +93,14 @@ function ProvisionForm({ title, vehicle }) {
       targetId: keyfob.uid,
       riderId: vehicle.rider?.id,
     });
-    finishTask(t('keyfob.provisioned', { uid: keyfob.uid }));
+    finishProvisioning();
+  }
+
+  function startProvisioning() {
+    // A late confirmation may have activated this very fob, which must not be replaced by itself.
+    if (activeUid === keyfob.uid) finishProvisioning();
+    else if (activeUid) setUidToReplace(activeUid);
+    else runTask(provisionKeyfob);
   }
 
   const footer = keyfob ? (
@@ -98,9 +108,7 @@ function ProvisionForm({ title, vehicle }) {
       icon="key-plus"
       label={t('keyfob.provision')}
       isBusy={isRunning}
-      onPress={() =>
-        activeUid ? setUidToReplace(activeUid) : runTask(provisionKeyfob)
-      }
+      onPress={startProvisioning}
     />
   ) : (
     <OnlineButton
