@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { SECOND_MS } from '@badlo/domain/durations';
 import { Dependencies, Injectable } from '@nestjs/common';
 import { Scheduler } from '../background/scheduler';
@@ -49,7 +50,9 @@ export class CommandsDispatcher {
       SWEEP_INTERVAL_MS,
       async () => {
         for (const command of await this.commands.listDueCommands(new Date()))
-          await this.retryCommand(command);
+          await this.scheduler.runTask('retry command', () =>
+            this.retryCommand(command),
+          );
       },
     );
   }
@@ -89,7 +92,27 @@ export class CommandsDispatcher {
       );
       return;
     }
-    await this.answers.recordAnswer(command, answer);
+    await this.storeAnswer(command, {
+      ...answer,
+      at: answer.at ?? new Date().toISOString(),
+    });
+  }
+
+  /** Outlasts a database outage: after the deadline, nothing would ask for the answer again. */
+  async storeAnswer(command, answer) {
+    for (;;) {
+      try {
+        return await this.answers.recordAnswer(command, answer);
+      } catch (error) {
+        if (error.code !== 'database_unavailable' || this.scheduler.isStopping)
+          throw error;
+        this.logger.warn(
+          { commandId: command.id, err: error },
+          'answer not stored',
+        );
+        await sleep(RETRY_DELAY_MS);
+      }
+    }
   }
 
   async retryCommand(dueCommand) {

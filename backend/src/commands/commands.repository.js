@@ -22,11 +22,16 @@ export class CommandsRepository {
     );
   }
 
-  /** Lists the pending commands that have expired or are due to be sent again. */
+  /**
+   * Lists the pending commands that have expired or are due to be sent again. One whose
+   * vehicle is locked is left for the next call, so that the others do not wait behind it.
+   */
   listDueCommands(now) {
     return this.database.queryRows(
       `SELECT ${COMMAND_COLUMNS} FROM commands
-       WHERE state = 'pending' AND least(expires_at, next_attempt_at) <= $1 ORDER BY expires_at`,
+       WHERE state = 'pending' AND least(expires_at, next_attempt_at) <= $1
+         AND EXISTS (SELECT FROM vehicles WHERE id = vehicle_id FOR NO KEY UPDATE SKIP LOCKED)
+       ORDER BY expires_at`,
       [now],
     );
   }
