@@ -31,7 +31,7 @@ export class Scheduler {
 
   /** Starts `task` now. A failure is logged, not thrown. */
   runTask(name, task) {
-    const promise = task()
+    const promise = new Promise(resolve => resolve(task()))
       .catch(error =>
         this.logger.error({ task: name, err: error }, 'background task failed'),
       )
