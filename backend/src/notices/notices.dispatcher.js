@@ -30,15 +30,19 @@ export class NoticesDispatcher {
 
   async deliverDueNotices() {
     while (!this.scheduler.isStopping) {
+      // Counted from before the claim, so that a claim that returns late sends nothing after its lease.
+      const deadlineMs = Date.now() + SEND_TIMEOUT_MS;
       const notices = await this.notices.claimDueNotices(BATCH_SIZE, LEASE_MS);
       if (notices.length === 0) return;
-      await Promise.all(notices.map(notice => this.deliverNotice(notice)));
+      await Promise.all(
+        notices.map(notice => this.deliverNotice(notice, deadlineMs)),
+      );
     }
   }
 
-  async deliverNotice({ id, type, at, payload, attemptCount }) {
+  async deliverNotice({ id, type, at, payload, attemptCount }, deadlineMs) {
     try {
-      await this.scheduler.runWithTimeout(SEND_TIMEOUT_MS, signal =>
+      await this.scheduler.runWithTimeout(deadlineMs - Date.now(), signal =>
         this.batteryBackend.sendNotice({ id, type, at, ...payload }, signal),
       );
     } catch (error) {
@@ -47,7 +51,7 @@ export class NoticesDispatcher {
         'notice not delivered',
       );
       await this.notices.scheduleRetry(
-        id,
+        { id, attemptCount },
         Math.min(attemptCount * SECOND_MS, MAX_RETRY_DELAY_MS),
       );
       return;

@@ -42,10 +42,12 @@ export class NoticesRepository {
     );
   }
 
-  async scheduleRetry(id, delayMs) {
+  /** Does nothing once a later attempt holds the lease. */
+  async scheduleRetry({ id, attemptCount }, delayMs) {
     await this.database.queryRows(
-      `UPDATE notices SET next_attempt_at = now() + $2 * interval '1 millisecond' WHERE id = $1`,
-      [id, delayMs],
+      `UPDATE notices SET next_attempt_at = now() + $2 * interval '1 millisecond'
+       WHERE id = $1 AND attempt_count = $3`,
+      [id, delayMs, attemptCount],
     );
   }
 
