@@ -2,8 +2,8 @@ import { ProblemError } from '@badlo/domain/errors';
 import { DatabaseError } from 'pg';
 
 const DEADLOCK_DETECTED = '40P01';
-// Connection exceptions, insufficient resources, shutdowns, and a read-only standby.
-const UNAVAILABLE_SQLSTATE = /^(08|53|57P|25006)/;
+// Connection exceptions, insufficient resources, timeouts, shutdowns, and a read-only standby.
+const UNAVAILABLE_SQLSTATE = /^(08|53|57|25P03|25006)/;
 
 /** The constraints that concurrent requests can violate, with the error that each one means. */
 const CONSTRAINT_ERROR_CODES = {
@@ -25,6 +25,11 @@ export function toUnavailableProblem(cause) {
   return new ProblemError('database_unavailable', {}, { cause });
 }
 
+/** These fields quote rows and parameters, such as a password hash, and the error may be logged. */
+function removeQuotedValues(error) {
+  return Object.assign(error, { detail: undefined, where: undefined });
+}
+
 export function translateQueryError(error) {
   // pg reports a lost connection as a plain Error.
   if (
@@ -34,7 +39,7 @@ export function translateQueryError(error) {
     return toUnavailableProblem(error);
   }
   const code = CONSTRAINT_ERROR_CODES[error.constraint];
-  return code ? new ProblemError(code) : error;
+  return code ? new ProblemError(code) : removeQuotedValues(error);
 }
 
 export function isRetryable(error) {
