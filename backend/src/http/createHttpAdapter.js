@@ -1,11 +1,24 @@
 import { randomUUID } from 'node:crypto';
+import { maxHeaderSize } from 'node:http';
 import { ProblemError } from '@badlo/domain/errors';
 import multipart from '@fastify/multipart';
 import { FastifyAdapter } from '@nestjs/platform-fastify';
-import { sendProblem } from './problem.filter';
+import { sendProblem, serializeProblemResponse } from './problem.filter';
 
 const MAX_BODY_BYTES = 64 * 1024;
 const REQUEST_TIMEOUT_MS = 180_000;
+
+/** Only a parser error is answered: a phone would take a 400 after a timeout as a final refusal. */
+function handleClientError(error, socket) {
+  if (socket.writable && error.code?.startsWith('HPE_')) {
+    const problem =
+      error.code === 'HPE_HEADER_OVERFLOW'
+        ? new ProblemError('request_too_large')
+        : new ProblemError('request_malformed', { cause: error.reason });
+    socket.write(serializeProblemResponse(problem, randomUUID()));
+  }
+  socket.destroy();
+}
 
 export function createHttpAdapter({ tls, trustProxy }) {
   const adapter = new FastifyAdapter({
@@ -14,6 +27,12 @@ export function createHttpAdapter({ tls, trustProxy }) {
     bodyLimit: MAX_BODY_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
     genReqId: () => randomUUID(),
+    // Each route's schema limits its own parameters, and names the one that is too long.
+    routerOptions: { maxParamLength: maxHeaderSize },
+    // Refusing the whole body instead would let one event sink its batch.
+    onProtoPoisoning: 'remove',
+    onConstructorPoisoning: 'remove',
+    clientErrorHandler: handleClientError,
     frameworkErrors: (error, request, reply) =>
       sendProblem(
         request,

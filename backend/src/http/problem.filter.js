@@ -3,22 +3,43 @@ import { ProblemError } from '@badlo/domain/errors';
 import { Catch, Dependencies, HttpException } from '@nestjs/common';
 import { LOGGER } from '../config/tokens';
 
-export function sendProblem(request, reply, { status, code, message, params }) {
+const PROBLEM_MEDIA_TYPE = 'application/problem+json';
+
+function buildProblemBody({ status, code, message, params }, requestId) {
+  return {
+    type: 'about:blank',
+    title: STATUS_CODES[status],
+    status,
+    code,
+    detail: message,
+    params,
+    requestId,
+  };
+}
+
+export function sendProblem(request, reply, problem) {
+  const { status, params } = problem;
   if (params.retryAfterSeconds)
     reply.header('retry-after', params.retryAfterSeconds);
   reply
     .status(status)
-    .type('application/problem+json')
+    .type(PROBLEM_MEDIA_TYPE)
     .header('cache-control', 'no-store')
-    .send({
-      type: 'about:blank',
-      title: STATUS_CODES[status],
-      status,
-      code,
-      detail: message,
-      params,
-      requestId: request.id,
-    });
+    .send(buildProblemBody(problem, request.id));
+}
+
+/** Returns a whole HTTP response, for a request that Node refused before Fastify could reply. */
+export function serializeProblemResponse(problem, requestId) {
+  const body = JSON.stringify(buildProblemBody(problem, requestId));
+  return [
+    `HTTP/1.1 ${problem.status} ${STATUS_CODES[problem.status]}`,
+    `content-type: ${PROBLEM_MEDIA_TYPE}`,
+    `content-length: ${Buffer.byteLength(body)}`,
+    'cache-control: no-store',
+    'connection: close',
+    '',
+    body,
+  ].join('\r\n');
 }
 
 function toProblem(error) {
