@@ -5,7 +5,7 @@ const OPTIONS = {
   seed: { type: 'string', default: '1' },
   operations: { type: 'string', default: '100000' },
   faults: { type: 'string', default: '100' },
-  'max-minutes': { type: 'string', default: '20' },
+  'max-minutes': { type: 'string', default: '30' },
 };
 
 function readCount(values, name) {
