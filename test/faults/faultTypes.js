@@ -70,9 +70,9 @@ function defineOutage(target, proxyName) {
   return {
     target,
     async inject(context) {
-      context[proxyName].refuseConnections();
+      await context[proxyName].refuseConnections();
       await sleep(context.durationMs);
-      context[proxyName].restore();
+      await context[proxyName].restore();
     },
   };
 }

@@ -62,7 +62,7 @@ export async function startSystem(seed, addCleanup) {
     startBatteryBackend(createRandom(seed, 'battery backend')),
   );
   const batteryBackendProxy = await closeAfterRun(
-    startTcpProxy(batteryBackend.url),
+    startThreadedTcpProxy(batteryBackend.url),
   );
   const mailServer = await closeAfterRun(startMailServer());
   const mailProxy = await closeAfterRun(startTcpProxy(mailServer.url));

@@ -1,6 +1,6 @@
 // A command cannot time out while a fault keeps the database or its vehicle's lock out of reach.
 const MAX_RESOLUTION_DELAY = '30 seconds';
-// Arrivals are timed in the process that also runs every agent.
+// A command sent just before its deadline is still in transit after it.
 const MAX_ARRIVAL_DELAY_MS = 1000;
 
 export async function checkCommandResolution({ queryRows }) {

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { COMMAND_TIMEOUT_MS } from '@badlo/domain/commandRules';
 import Fastify from 'fastify';
+import { startArrivalClock } from './arrivalClock';
 
 // Longer than the leases on commands and notices.
 const MAX_REPLY_DELAY_MS = 12_000;
@@ -24,6 +25,7 @@ const WRONG_NOTICE_STATUSES = [302, 400, 429, 500];
  */
 export async function startBatteryBackend(random) {
   const fastify = Fastify({ forceCloseConnections: true });
+  const getArrivalTime = startArrivalClock();
   const failingCommandIds = new Set();
   const backend = {
     token: randomUUID(),
@@ -65,7 +67,7 @@ export async function startBatteryBackend(random) {
   }
 
   fastify.post('/commands', async ({ body: command }, reply) => {
-    backend.commandArrivals.push({ id: command.id, atMs: Date.now() });
+    backend.commandArrivals.push({ id: command.id, atMs: getArrivalTime() });
     const [status, body] = await answerCommand(command);
     return reply.status(status).send(body);
   });
