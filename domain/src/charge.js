@@ -1,5 +1,5 @@
 /** A battery below this state of charge counts as low and cannot be issued. */
-export const MIN_ISSUE_SOC_PERCENT = 20;
+const MIN_ISSUE_SOC_PERCENT = 20;
 
 export function isLowCharge(socPercent) {
   return socPercent !== null && socPercent < MIN_ISSUE_SOC_PERCENT;

@@ -7,7 +7,7 @@ export const REFUSAL_RELEVANCE_MS = DAY_MS;
 export const LATE_CONFIRMATION_RELEVANCE_MS = HOUR_MS;
 
 /** Every cause that can keep a rider from swapping, most serious first. */
-export const CAUSE_CODES = [
+const CAUSE_CODES = [
   'blocked',
   'in_repair',
   'awaiting_redeploy',
@@ -41,7 +41,7 @@ function listSlotCauses({ slot, battery }, fetchedAtMs) {
   // Measured when the detail was fetched: a phone without signal does not make a battery silent.
   const isSilent = socUpdatedAt === null || isStale(socUpdatedAt, fetchedAtMs);
   return [
-    isLowCharge(socPercent) && { code: 'battery_low', slot, socPercent },
+    isLowCharge(socPercent) && { code: 'battery_low', slot },
     lockState === 'unlocked' && { code: 'battery_unlocked', slot },
     isSilent && { code: 'battery_silent', slot },
   ];

@@ -1,6 +1,6 @@
 import { MINUTE_MS } from './durations.js';
 
-export const STALE_AFTER_MS = 5 * MINUTE_MS;
+const STALE_AFTER_MS = 5 * MINUTE_MS;
 
 /** Returns the age of `time` at `nowMs`, never negative. */
 export function getAgeMs(time, nowMs) {

@@ -94,3 +94,13 @@ test('a supervisor removes a jammed battery only with a reason', async () => {
   await phone.tapButton('Record removal');
   await phone.expectText('Slot 1 is empty');
 });
+
+test('a removal whose reply is lost still finishes', async () => {
+  const vehicle = await zone.createVehicle();
+  await completeCommand(zone.agent, buildUnlock(vehicle));
+  const phone = await openVehicle(zone.agent, vehicle);
+  await phone.tapButton('Remove Battery');
+  await phone.loseNextReply('/batteries/*/removal');
+  await phone.tapButton('Record removal');
+  await phone.expectToast(`${vehicle.batteries[0].serial} removed`);
+});

@@ -69,3 +69,11 @@ test('an unsent note is still there after leaving the issue', async () => {
   await phone.tapButton('Battery stuck');
   expect(await phone.getField('Note').inputValue()).toBe('Half written');
 });
+
+test('a status change whose reply is lost does not ask to try again', async () => {
+  const phone = await openIssueAsAgent();
+  await phone.loseNextReply(issuePath);
+  await phone.tapButton('Start work');
+  await phone.expectText('Mark resolved');
+  expect(await phone.readScreen()).not.toContain('try again');
+});

@@ -76,3 +76,13 @@ test('a lost fob is disabled on its own, and the vehicle says that stations do n
     `${vehicle.keyfob.uid} is disabled, but stations are not yet updated.`,
   );
 });
+
+test('a replacement whose disabling loses its reply says that the rider has no working fob', async () => {
+  const vehicle = await zone.createVehicle();
+  const phone = await openProvisioning(vehicle, 'C0FFEE01');
+  await phone.tapButton('Validate');
+  await phone.tapButton('Provision');
+  await phone.loseNextReply(`/keyfobs/${vehicle.keyfob.uid}`);
+  await phone.tapButton('Disable and replace');
+  await phone.expectText(/the rider has no working fob/);
+});

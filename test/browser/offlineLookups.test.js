@@ -16,7 +16,7 @@ beforeEach(async () => {
 test('a cold start without signal finds a cached vehicle, with its age', async () => {
   await phone.context.setOffline(true);
   await phone.restartApp();
-  await phone.searchFor(vehicle.batteries[0].serial.toLowerCase());
+  await phone.searchFor(vehicle.registration.toLowerCase());
   await phone.expectText('80%');
   await phone.expectText('Not live. Last updated just now.');
 });

@@ -87,7 +87,7 @@ test('a crash shows the recovery screen and loses no draft', async () => {
   await writeReport();
   await phone.page.route(
     '**/vehicles/*',
-    route => route.fulfill({ json: { id: vehicle.id } }),
+    route => route.fulfill({ json: { id: vehicle.id, openIssues: [] } }),
     { times: 1 },
   );
   await phone.tapButton('Back');
@@ -154,4 +154,27 @@ test('signing out says that unsent reports are kept', async () => {
   await phone.expectText(
     '1 unsent item stays on this phone. It is sent when you sign in here again.',
   );
+});
+
+test('the correction of a refused report survives a restart, and is sent', async () => {
+  const refusal = {
+    status: 400,
+    json: { code: 'photo_invalid', detail: 'Refused' },
+  };
+  await phone.page.route('**/api/photos', route => route.fulfill(refusal));
+  await writeReport({ photoCount: 1 });
+  await phone.tapButton('Submit report');
+  await phone.tapButton('1 not accepted');
+  await phone.tapButton('Correct it');
+  await phone.tapButton('Remove photo 1');
+  await phone.fillField('Description', 'Corrected');
+
+  await phone.restartApp();
+  await phone.tapButton('1 not accepted');
+  await phone.tapButton('Correct it');
+  await phone.tapButton('Send again');
+  expect(await waitForIssue()).toMatchObject({
+    description: 'Corrected',
+    photoPaths: [],
+  });
 });

@@ -95,3 +95,15 @@ test('with the camera denied, the scanner takes a typed code', async () => {
   await phone.tapButton('Continue');
   await phone.expectText(vehicle.rider.name);
 });
+
+test('a corrected search wins over the slow one before it', async () => {
+  const [mistyped, intended] = [
+    await zone.createVehicle(),
+    await zone.createVehicle(),
+  ];
+  const phone = await openHome(zone.agent);
+  await phone.page.route('**/search?*', () => {}, { times: 1 });
+  await phone.searchFor(mistyped.registration);
+  await phone.searchFor(intended.registration);
+  await phone.expectText(intended.rider.name);
+});

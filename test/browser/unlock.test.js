@@ -86,11 +86,7 @@ test('a refused unlock offers a prefilled report in one tap', async () => {
 });
 
 test('an unlock whose reply is lost succeeds as one command', async () => {
-  await phone.page.route(
-    '**/commands',
-    route => route.fetch().then(() => route.abort()),
-    { times: 1 },
-  );
+  await phone.loseNextReply('/commands');
   await confirmUnlock();
   await phone.expectToast('Slot 1 unlocked');
   expect(await listCommands()).toHaveLength(1);

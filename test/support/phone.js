@@ -60,6 +60,13 @@ export async function openPhone(
         [`control:${name}`, value],
       ),
 
+    loseNextReply: path =>
+      page.route(
+        `**/api${path}`,
+        route => route.fetch().then(() => route.abort()),
+        { times: 1 },
+      ),
+
     /** Scrolls a list until it renders `text`, and fails if it never does. */
     async scrollToText(text) {
       await page.mouse.move(width / 2, height - 50);

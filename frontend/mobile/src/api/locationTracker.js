@@ -32,7 +32,6 @@ export function createLocationTracker(deviceLocation) {
       if (getFixAgeMs() > REFRESH_AFTER_MS)
         pendingFix ??= takeFix(isRequested || !hasPrompted);
       await pendingFix;
-      return getRecentPosition();
     },
   };
 }

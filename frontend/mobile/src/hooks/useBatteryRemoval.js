@@ -9,14 +9,16 @@ export function useBatteryRemoval(vehicleId) {
   const [reloadVehicle] = useReloadVehicleMutation();
 
   return async function removeBattery(removal) {
-    try {
-      await sendRemoval({
-        ...removal,
-        id: device.createId(),
-        vehicleId,
-      }).unwrap();
-    } finally {
-      await reloadVehicle(vehicleId);
-    }
+    const { error } = await sendRemoval({
+      ...removal,
+      id: device.createId(),
+      vehicleId,
+    });
+    const { data: vehicle } = await reloadVehicle(vehicleId);
+    // After a lost reply, the vehicle shows that the removal was recorded.
+    const isRemoved = vehicle?.batteries.every(
+      ({ serial }) => serial !== removal.serial,
+    );
+    if (error && !isRemoved) throw error;
   };
 }

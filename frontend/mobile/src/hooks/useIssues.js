@@ -1,3 +1,4 @@
+import { UNRESOLVED_STATUSES } from '@badlo/domain/schemas/issues';
 import { useSelector } from 'react-redux';
 import {
   getIssueCacheKey,
@@ -6,7 +7,8 @@ import {
   selectCachedIssueEntries,
   useGetIssueQuery,
 } from '../services/issues';
-import { selectOutboxItems } from '../store/slices/offline';
+import { getVehicleCacheKey } from '../services/vehicles';
+import { selectCache, selectOutboxItems } from '../store/slices/offline';
 import { selectStaff } from '../store/slices/session';
 import { useCachedQuery, usePagedQuery } from './useServerQuery';
 
@@ -25,10 +27,12 @@ function toUnsentIssue(item, staff) {
     riderName: vehicle.riderName,
     localPhotoIds: photoIds,
     photoPaths: [],
+    assigneeId: staff.id,
     assigneeName: staff.name,
     assigneeActive: true,
     createdByName: staff.name,
     capturedAt: queuedAt,
+    createdAt: queuedAt,
     notes: [],
     history: [],
   };
@@ -45,38 +49,50 @@ function toUnsentNote(item, staff) {
 }
 
 /** Later items replace earlier ones that have the same id. */
-export function mergeById(...lists) {
+function mergeById(...lists) {
   return [...new Map(lists.flat().map(item => [item.id, item])).values()];
 }
 
-/** A list of issues, with unsent reports and with any issue that was read or changed since it loaded. */
+/** Adds to a fetched list the unsent reports, and any issue that was read, sent or changed since. */
+function useCurrentIssues(statuses, fetchedIssues = [], fetchedAtMs = 0) {
+  const staff = useSelector(selectStaff);
+  const newerIssues = useSelector(selectCachedIssueEntries)
+    .filter(entry => entry.fetchedAtMs > fetchedAtMs)
+    .map(entry => entry.data);
+  const unsentIssues = useSelector(selectOutboxItems)
+    .filter(item => item.kind === 'report')
+    .map(item => toUnsentIssue(item, staff));
+
+  return mergeById(unsentIssues, fetchedIssues, newerIssues)
+    .filter(issue => statuses.includes(issue.isUnsent ? 'open' : issue.status))
+    .sort(
+      (left, right) => Date.parse(right.createdAt) - Date.parse(left.createdAt),
+    );
+}
+
 export function useIssueList(scope, statuses) {
   const filter = { scope, status: statuses.join(',') };
   const list = usePagedQuery(issueListEndpoint, filter, {
     cacheKey: getIssueListCacheKey(filter),
   });
   const staff = useSelector(selectStaff);
-  const outboxItems = useSelector(selectOutboxItems);
-  const newerIssues = useSelector(selectCachedIssueEntries)
-    .filter(entry => entry.fetchedAtMs > (list.fetchedAtMs ?? 0))
-    .map(entry => entry.data);
-
-  const sentIssues = mergeById(list.data ?? [], newerIssues)
-    .filter(
-      issue =>
-        statuses.includes(issue.status) &&
-        (scope === 'zone' || issue.assigneeId === staff.id),
-    )
-    .sort(
-      (left, right) => Date.parse(right.createdAt) - Date.parse(left.createdAt),
-    );
-  const unsentIssues = outboxItems
-    .filter(item => item.kind === 'report' && statuses.includes('open'))
-    .map(item => toUnsentIssue(item, staff))
-    .reverse();
-
-  const issues = mergeById(unsentIssues, sentIssues);
+  const issues = useCurrentIssues(statuses, list.data, list.fetchedAtMs).filter(
+    issue => scope === 'zone' || issue.assigneeId === staff.id,
+  );
   return { ...list, data: list.data || issues.length > 0 ? issues : undefined };
+}
+
+export function useOpenIssues(vehicleId) {
+  const entry = useSelector(selectCache)[getVehicleCacheKey(vehicleId)];
+  const fetchedIssues = entry?.data.openIssues.map(issue => ({
+    ...issue,
+    vehicleId,
+  }));
+  return useCurrentIssues(
+    UNRESOLVED_STATUSES,
+    fetchedIssues,
+    entry?.fetchedAtMs,
+  ).filter(issue => issue.vehicleId === vehicleId);
 }
 
 /** One issue, from the outbox or the server, with its unsent notes. */

@@ -1,5 +1,5 @@
 import { MINUTE_MS } from '@badlo/domain/durations';
-import { useEffect, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { useIsInView } from './useIsInView';
 import { useRuntime } from './useRuntime';
 
@@ -7,27 +7,27 @@ import { useRuntime } from './useRuntime';
 export function useLocationFix() {
   const { location } = useRuntime();
   const isInView = useIsInView();
-  const [state, setState] = useState({
-    position: location.getRecentPosition(),
-    isLocating: true,
-  });
+  const [isLocating, setIsLocating] = useState(true);
+
+  const refresh = useCallback(
+    async options => {
+      setIsLocating(true);
+      await location.refreshPosition(options);
+      setIsLocating(false);
+    },
+    [location],
+  );
 
   useEffect(() => {
     if (!isInView) return undefined;
-    const refresh = () =>
-      location
-        .refreshPosition()
-        .then(position => setState({ position, isLocating: false }));
     refresh();
     const timer = setInterval(refresh, MINUTE_MS);
     return () => clearInterval(timer);
-  }, [location, isInView]);
+  }, [refresh, isInView]);
 
-  async function retry() {
-    setState({ position: null, isLocating: true });
-    const position = await location.refreshPosition({ isRequested: true });
-    setState({ position, isLocating: false });
-  }
-
-  return { ...state, retry };
+  return {
+    position: location.getRecentPosition(),
+    isLocating,
+    retry: () => refresh({ isRequested: true }),
+  };
 }

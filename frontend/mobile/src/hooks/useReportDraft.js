@@ -1,7 +1,7 @@
 import { reportFormSchema } from '@badlo/domain/schemas/issues';
 import { useState } from 'react';
 import { RequestError } from '../api/requestError';
-import { getReportDraftKey } from '../offline/drafts';
+import { getCorrectionDraftKey, getReportDraftKey } from '../offline/drafts';
 import { useRuntime } from './useRuntime';
 import { useSchemaForm } from './useSchemaForm';
 
@@ -9,52 +9,50 @@ function appendOnce(text = '', line = '') {
   return text.includes(line) ? text : `${text}\n${line}`.trim();
 }
 
-function getInitialValues(
-  { device, drafts },
-  { vehicle, prefill, refusedItem },
-) {
+function getInitialValues(draft, { prefill, refusedItem }) {
   if (refusedItem)
-    return {
-      ...refusedItem.body,
-      id: refusedItem.id,
-      photoIds: refusedItem.photoIds,
-      vehicle,
-    };
-  const draft = drafts.getDraft(getReportDraftKey(vehicle.id));
+    return draft ?? { ...refusedItem.body, photoIds: refusedItem.photoIds };
   return {
-    id: draft?.id ?? device.createId(),
-    vehicle: draft?.vehicle ?? vehicle,
     photoIds: draft?.photoIds ?? [],
     category: draft?.category || prefill?.category || '',
     description: appendOnce(draft?.description, prefill?.description),
   };
 }
 
-/** The Report Issue form, saved as a draft at every change. With `refusedItem`, it corrects that item instead. */
+/** The Report Issue form, saved as a draft at every change. With `refusedItem`, it corrects that item. */
 export function useReportDraft(params) {
   const runtime = useRuntime();
   const { device, drafts, location } = runtime;
   const { refusedItem } = params;
-  const [{ id, vehicle, category, description, ...initial }] = useState(() =>
-    getInitialValues(runtime, params),
+  const draftKey = refusedItem
+    ? getCorrectionDraftKey(refusedItem.id)
+    : getReportDraftKey(params.vehicle.id);
+
+  const storedDraft = drafts.getDraft(draftKey);
+  const {
+    category,
+    description,
+    photoIds: initialPhotoIds,
+  } = getInitialValues(storedDraft, params);
+  const [{ id, vehicle }] = useState(
+    () =>
+      refusedItem ??
+      storedDraft ?? { id: device.createId(), vehicle: params.vehicle },
   );
-  const [photoIds, setPhotoIds] = useState(initial.photoIds);
+  const [photoIds, setPhotoIds] = useState(initialPhotoIds);
   const form = useSchemaForm(reportFormSchema, { category, description });
-  const draftKey = getReportDraftKey(vehicle.id);
 
   async function saveDraft(currentPhotoIds) {
-    if (refusedItem) return;
-    const values = form.getValues();
+    const values = { ...form.getValues(), photoIds: currentPhotoIds };
     const isEmpty =
       !values.category && !values.description && currentPhotoIds.length === 0;
-    await (isEmpty
-      ? drafts.removeDraft(draftKey)
-      : drafts.saveDraft(draftKey, {
-          ...values,
-          id,
-          vehicle,
-          photoIds: currentPhotoIds,
-        }));
+    if (isEmpty) await drafts.removeDraft(draftKey);
+    // A correction takes its id and vehicle from the refused item.
+    else
+      await drafts.saveDraft(
+        draftKey,
+        refusedItem ? values : { ...values, id, vehicle },
+      );
   }
 
   async function changePhotoIds(newPhotoIds) {
@@ -95,10 +93,11 @@ export function useReportDraft(params) {
       body,
       photoIds,
     });
-    if (!refusedItem) await drafts.removeDraft(draftKey);
+    await drafts.removeDraft(draftKey);
   }
 
   return {
+    id,
     form,
     vehicle,
     photoIds,

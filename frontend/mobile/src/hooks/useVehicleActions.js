@@ -18,7 +18,7 @@ const ACTIONS = {
 };
 
 /** What a report remembers of its vehicle, so that it can be shown and sent without the cache. */
-export function summarizeVehicle({ id, registration, type, riderId, rider }) {
+function summarizeVehicle({ id, registration, type, riderId, rider }) {
   return { id, registration, type, riderId, riderName: rider?.name ?? null };
 }
 

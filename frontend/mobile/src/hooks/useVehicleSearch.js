@@ -1,6 +1,6 @@
 import { serialSchema } from '@badlo/domain/schemas/roadside';
 import { searchVehicles } from '@badlo/domain/search';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { useSelector } from 'react-redux';
 import { isRefusal } from '../api/requestError';
@@ -10,7 +10,8 @@ import {
   useLazySearchVehiclesQuery,
 } from '../services/vehicles';
 import { selectIsOnline } from '../store/slices/connectivity';
-import { useTask } from './useTask';
+
+const IDLE_STATE = { isSearching: false, result: null, error: null };
 
 /**
  * Returns `search(query)`, which resolves to `{ matches, battery, isFromCache }`.
@@ -37,69 +38,71 @@ function useSearchRequest() {
       isFromCache: true,
     });
     if (!isOnline) return searchCache();
-    try {
-      const { items } = await fetchMatches(query).unwrap();
-      return {
-        matches: items,
-        battery: items.length === 0 ? await findBattery(query) : null,
-      };
-    } catch (error) {
-      if (isRefusal(error)) throw error;
-      return searchCache();
-    }
+
+    const { data, error } = await fetchMatches(query);
+    if (error && isRefusal(error)) throw error;
+    if (error) return searchCache();
+    return {
+      matches: data.items,
+      battery: data.items.length === 0 ? await findBattery(query) : null,
+    };
   };
 }
 
-/** The cache may hold only one of several riders with the same last four digits. */
+/** From the cache only a registration is certain: batteries move, and riders share phone digits. */
 function isCertainMatch({ matches, isFromCache }) {
   return (
     matches.length === 1 &&
-    !(
-      isFromCache &&
-      ['phone', 'registration_suffix'].includes(matches[0].matchedBy)
-    )
+    (!isFromCache || matches[0].matchedBy === 'registration')
   );
 }
 
 /** The state of a search bar. A single match goes straight to `onVehicle` or `onBattery`. */
 export function useVehicleSearch({ onVehicle, onBattery }) {
   const search = useSearchRequest();
-  const { runTask, clearError, isRunning, error } = useTask();
   const [text, setText] = useState('');
-  const [result, setResult] = useState(null);
+  const [state, setState] = useState(IDLE_STATE);
+  // Counts changes of the text, so that the answer to an earlier one is ignored.
+  const revisionRef = useRef(0);
 
   function changeText(newText) {
+    revisionRef.current += 1;
     setText(newText);
-    setResult(null);
-    clearError();
+    setState(IDLE_STATE);
+  }
+
+  function showResult(result) {
+    if (isCertainMatch(result)) {
+      changeText('');
+      onVehicle(result.matches[0]);
+    } else if (result.battery) {
+      changeText('');
+      onBattery(result.battery);
+    } else {
+      setState({ ...IDLE_STATE, result });
+    }
   }
 
   async function submitQuery(query) {
     if (!query.trim()) return;
     Keyboard.dismiss();
     changeText(query);
-    await runTask(async () => {
-      const newResult = await search(query);
-      if (isCertainMatch(newResult)) {
-        setText('');
-        onVehicle(newResult.matches[0]);
-      } else if (newResult.battery && onBattery) {
-        setText('');
-        onBattery(newResult.battery);
-      } else {
-        setResult(newResult);
-      }
-    });
+    setState({ ...IDLE_STATE, isSearching: true });
+    const revision = revisionRef.current;
+    try {
+      const result = await search(query);
+      if (revision === revisionRef.current) showResult(result);
+    } catch (error) {
+      if (revision === revisionRef.current) setState({ ...IDLE_STATE, error });
+    }
   }
 
   return {
+    ...state,
     text,
-    result,
-    error,
     changeText,
     submitQuery,
-    isSearching: isRunning,
-    isIdle: !isRunning && !result && !error,
+    isIdle: state === IDLE_STATE,
     selectVehicle: onVehicle,
   };
 }

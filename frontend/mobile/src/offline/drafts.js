@@ -1,6 +1,7 @@
 export const DRAFT_KEY_PREFIX = 'draft/';
 
 export const getReportDraftKey = vehicleId => `report/${vehicleId}`;
+export const getCorrectionDraftKey = itemId => `correction/${itemId}`;
 export const getNoteDraftKey = issueId => `note/${issueId}`;
 
 /** The signed-in person's unsubmitted reports and notes, by key. */

@@ -1,7 +1,7 @@
 import { definePagedQuery, serverApi } from './serverApi';
 import { getVehicleCacheKey } from './vehicles';
 
-// The rider is part of each key, because a vehicle can change hands.
+// The rider is part of each key and request, because a vehicle can change hands.
 export const getWalletCacheKey = ({ vehicleId, riderId }) =>
   `${getVehicleCacheKey(vehicleId)}/${riderId}/wallet`;
 export const getStatementCacheKey = ({ vehicleId, riderId, kind }) =>
@@ -12,12 +12,13 @@ const walletApi = serverApi.injectEndpoints({
     getWalletSummary: build.query({
       query: wallet => ({
         url: `/vehicles/${wallet.vehicleId}/wallet`,
+        params: { riderId: wallet.riderId },
         cacheKey: getWalletCacheKey(wallet),
       }),
     }),
     listStatement: definePagedQuery(build, filter => ({
       url: `/vehicles/${filter.vehicleId}/statement`,
-      params: { kind: filter.kind },
+      params: { riderId: filter.riderId, kind: filter.kind },
       cacheKey: getStatementCacheKey(filter),
     })),
   }),

@@ -17,16 +17,19 @@ export function CommandFailure({ error, vehicle }) {
 
   const { type, targetId } = error.command;
   const outcome = translateError(t, error);
+  const canRetry = ['command_refused', 'command_timed_out'].includes(
+    error.code,
+  );
+  const advice = canRetry
+    ? t(`commands.advice.${type}`)
+    : t('commands.checkVehicle');
   const prefill = {
     category: ISSUE_CATEGORY_BY_TYPE[type],
     description: `${t(`commands.names.${type}`)} ${targetId}: ${outcome}`,
   };
 
   return (
-    <Callout
-      tone="error"
-      message={`${outcome} ${t(`commands.advice.${type}`)}`}
-    >
+    <Callout tone="error" message={`${outcome} ${advice}`}>
       <ActionButton
         variant="text"
         icon={report.icon}

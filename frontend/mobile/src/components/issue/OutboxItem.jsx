@@ -7,6 +7,7 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { getOutboxStatus } from '../../hooks/useIssues';
 import { useRuntime } from '../../hooks/useRuntime';
 import { useTask } from '../../hooks/useTask';
+import { getCorrectionDraftKey } from '../../offline/drafts';
 import { selectSendingItemId } from '../../store/slices/offline';
 import { ActionButton } from '../common/ActionButton';
 import { Caption } from '../common/Caption';
@@ -21,9 +22,14 @@ import { RefusedNoteForm } from './RefusedNoteForm';
 function RefusalActions({ item }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { outbox, submitItem } = useRuntime();
+  const { drafts, outbox, submitItem } = useRuntime();
   const { runTask, error } = useTask();
   const [isConfirming, setIsConfirming] = useState(false);
+
+  async function discardItem() {
+    await drafts.removeDraft(getCorrectionDraftKey(item.id));
+    await outbox.discardItem(item);
+  }
 
   return (
     <>
@@ -61,7 +67,7 @@ function RefusalActions({ item }) {
           title={t('outbox.discardQuestion')}
           message={t(`outbox.discardEffects.${item.kind}`, item.vehicle)}
           confirmLabel={t('outbox.discard')}
-          onConfirm={() => runTask(() => outbox.discardItem(item))}
+          onConfirm={() => runTask(discardItem)}
           onClose={() => setIsConfirming(false)}
         />
       )}

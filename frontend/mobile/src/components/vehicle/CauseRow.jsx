@@ -33,10 +33,9 @@ export function CauseRow({ cause, vehicle }) {
   const getAction = useVehicleActions(vehicle);
   const textColor = { color: tones.warning.text };
 
-  const { code, slot, socPercent, balancePaise, command, refusal } = cause;
+  const { code, slot, balancePaise, command, refusal } = cause;
   const values = {
     slot,
-    socPercent,
     amount: balancePaise && formatPaise(-balancePaise),
     command: command && t(`commands.names.${command.type}`),
     station: refusal?.station,

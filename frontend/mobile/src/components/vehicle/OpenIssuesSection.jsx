@@ -1,10 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { useSelector } from 'react-redux';
 import { ISSUE_CATEGORY_ICONS } from '../../config/appearance';
 import { useFormatters } from '../../hooks/useFormatters';
-import { getOutboxStatus, mergeById } from '../../hooks/useIssues';
-import { selectOutboxItems } from '../../store/slices/offline';
+import { useOpenIssues } from '../../hooks/useIssues';
 import { Caption } from '../common/Caption';
 import { LinkPanel } from '../common/LinkPanel';
 import { Row } from '../common/Row';
@@ -15,15 +13,7 @@ export function OpenIssuesSection({ vehicle }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatAge } = useFormatters();
-  const unsentIssues = useSelector(selectOutboxItems)
-    .filter(item => item.kind === 'report' && item.vehicle.id === vehicle.id)
-    .map(item => ({
-      id: item.id,
-      category: item.body.category,
-      status: getOutboxStatus(item),
-      createdAt: item.queuedAt,
-    }));
-  const issues = mergeById(unsentIssues, vehicle.openIssues);
+  const issues = useOpenIssues(vehicle.id);
   if (issues.length === 0) return null;
 
   return (

@@ -28,7 +28,7 @@ export function SetPassword({ route }) {
   const { runTask, isRunning, error } = useTask();
   const [requestCode, { isSuccess: wasCodeRequested }] =
     useRequestCodeMutation();
-  const [setPassword] = useSetPasswordMutation();
+  const [setPassword, lastAttempt] = useSetPasswordMutation();
   const [via, setVia] = useState('email');
   const [hasCode, setHasCode] = useState(false);
   const form = useSchemaForm(newPasswordSchema, {
@@ -44,8 +44,13 @@ export function SetPassword({ route }) {
   }
 
   async function savePassword({ email, code, password }) {
-    await setPassword({ email, code, password }).unwrap();
-    showToast(t('access.passwordSaved'));
+    // A code works once, so a retry after a failed sign-in must not send it again.
+    const isCodeUsed =
+      lastAttempt.isSuccess && lastAttempt.originalArgs.code === code;
+    if (!isCodeUsed) {
+      await setPassword({ email, code, password }).unwrap();
+      showToast(t('access.passwordSaved'));
+    }
     await session.signIn({ email, password });
   }
 

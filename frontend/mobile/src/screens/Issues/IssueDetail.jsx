@@ -6,6 +6,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Text } from 'react-native-paper';
 import { useSelector } from 'react-redux';
+import { isRefusal } from '../../api/requestError';
 import { ActionButton } from '../../components/common/ActionButton';
 import { ErrorCallout } from '../../components/common/ErrorCallout';
 import { LinkPanel } from '../../components/common/LinkPanel';
@@ -31,7 +32,10 @@ export function IssueDetail({ navigation, route }) {
   const { t } = useTranslation();
   const role = useSelector(selectRole);
   const query = useIssue(route.params.issueId);
-  const [sendChange, { isLoading, error }] = useChangeIssueMutation();
+  const [
+    sendChange,
+    { isLoading, error: changeError, originalArgs: lastChange },
+  ] = useChangeIssueMutation();
   const [isReassigning, setIsReassigning] = useState(false);
   useLocationFix();
 
@@ -46,6 +50,13 @@ export function IssueDetail({ navigation, route }) {
 
   const changeIssue = change =>
     sendChange({ ...change, id: issue.id, updatedAt: issue.updatedAt });
+  // After a lost reply, the refreshed issue shows that the change was made.
+  const wasApplied =
+    changeError &&
+    !isRefusal(changeError) &&
+    (lastChange.status === issue.status ||
+      lastChange.assigneeId === issue.assigneeId);
+  const error = wasApplied ? null : changeError;
   const nextStatuses = issue.isUnsent
     ? []
     : listNextStatuses(ISSUE_TRANSITIONS, issue.status, role);

@@ -15,14 +15,14 @@ import { VehicleLink } from '../../components/vehicle/VehicleLink';
 import { useFinish } from '../../hooks/useFinish';
 import { useReportDraft } from '../../hooks/useReportDraft';
 import { useTask } from '../../hooks/useTask';
-import { selectCachedVehicles } from '../../services/vehicles';
+import { useOpenIssues } from '../../hooks/useIssues';
 import { selectIsOnline } from '../../store/slices/connectivity';
 
-function OpenIssuesReminder({ vehicleId }) {
+function OpenIssuesReminder({ vehicleId, reportId }) {
   const { t } = useTranslation();
-  const openIssues =
-    useSelector(selectCachedVehicles).find(({ id }) => id === vehicleId)
-      ?.openIssues ?? [];
+  const openIssues = useOpenIssues(vehicleId).filter(
+    ({ id }) => id !== reportId,
+  );
   const categories = [
     ...new Set(
       openIssues.map(({ category }) => t(`issues.categories.${category}`)),
@@ -83,7 +83,7 @@ export function ReportIssue({ route }) {
       footer={footer}
     >
       <VehicleLink {...vehicle} />
-      <OpenIssuesReminder vehicleId={vehicle.id} />
+      <OpenIssuesReminder vehicleId={vehicle.id} reportId={draft.id} />
       <PickerField
         control={form.control}
         name="category"

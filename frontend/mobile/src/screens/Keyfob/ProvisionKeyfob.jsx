@@ -14,15 +14,12 @@ import {
 import { TaskLayout } from '../../components/vehicle/TaskLayout';
 import { VehicleIdentity } from '../../components/vehicle/VehicleIdentity';
 import { VehicleTask } from '../../components/vehicle/VehicleTask';
-import { useCommand } from '../../hooks/useCommand';
+import { useKeyfobProvisioning } from '../../hooks/useKeyfobProvisioning';
 import { useFinish } from '../../hooks/useFinish';
 import { useScanner } from '../../hooks/useScanner';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useTask } from '../../hooks/useTask';
-import {
-  useDisableKeyfobMutation,
-  useValidateKeyfobMutation,
-} from '../../services/keyfobs';
+import { useValidateKeyfobMutation } from '../../services/keyfobs';
 
 function ValidationResult({ keyfob }) {
   const { t } = useTranslation();
@@ -50,10 +47,10 @@ function ProvisionForm({ title, vehicle }) {
   const { t } = useTranslation();
   const finishTask = useFinish();
   const { runTask, clearError, isRunning, error } = useTask();
-  const { sendCommand, progress } = useCommand(vehicle.id);
+  const { activeUid, isLeftWithoutFob, progress, provisionKeyfob } =
+    useKeyfobProvisioning(vehicle);
   const [validateKeyfob, { data: keyfob, reset: resetValidation }] =
     useValidateKeyfobMutation();
-  const [disableKeyfob, { data: disabledKeyfob }] = useDisableKeyfobMutation();
   const [uidToReplace, setUidToReplace] = useState(null);
   const form = useSchemaForm(keyfobValidationSchema, {
     uid: '',
@@ -63,8 +60,6 @@ function ProvisionForm({ title, vehicle }) {
     control: form.control,
     name: 'source',
   });
-  const activeUid =
-    vehicle.keyfob?.uid === disabledKeyfob?.uid ? null : vehicle.keyfob?.uid;
 
   function clearValidation() {
     resetValidation();
@@ -82,17 +77,8 @@ function ProvisionForm({ title, vehicle }) {
   const finishProvisioning = () =>
     finishTask(t('keyfob.provisioned', { uid: keyfob.uid }));
 
-  async function provisionKeyfob() {
-    if (uidToReplace)
-      await disableKeyfob({
-        uid: uidToReplace,
-        reason: t('keyfob.replacedBy', { uid: keyfob.uid }),
-      }).unwrap();
-    await sendCommand({
-      type: 'provision_fob',
-      targetId: keyfob.uid,
-      riderId: vehicle.rider?.id,
-    });
+  async function submitKeyfob() {
+    await provisionKeyfob(keyfob.uid, uidToReplace);
     finishProvisioning();
   }
 
@@ -100,7 +86,7 @@ function ProvisionForm({ title, vehicle }) {
     // A late confirmation may have activated this very fob, which must not be replaced by itself.
     if (activeUid === keyfob.uid) finishProvisioning();
     else if (activeUid) setUidToReplace(activeUid);
-    else runTask(provisionKeyfob);
+    else runTask(submitKeyfob);
   }
 
   const footer = keyfob ? (
@@ -127,7 +113,7 @@ function ProvisionForm({ title, vehicle }) {
       error={error}
       footer={footer}
     >
-      {disabledKeyfob && !activeUid && error ? (
+      {isLeftWithoutFob && !isRunning ? (
         <Callout
           tone="warning"
           icon="key-remove"
@@ -169,7 +155,7 @@ function ProvisionForm({ title, vehicle }) {
             uid: keyfob.uid,
           })}
           confirmLabel={t('keyfob.replace')}
-          onConfirm={() => runTask(provisionKeyfob)}
+          onConfirm={() => runTask(submitKeyfob)}
           onClose={() => setUidToReplace(null)}
         >
           <VehicleIdentity vehicle={vehicle} />
