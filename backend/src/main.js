@@ -22,15 +22,6 @@ async function startListening(server) {
   }
 }
 
-/** A connection kept alive after its last response would delay the exit until its idle timeout. */
-function closeConnectionsOnShutdown(server) {
-  const fastify = server.app.getHttpAdapter().getInstance();
-  fastify.addHook('onSend', (_request, reply, _payload, done) => {
-    if (!fastify.server.listening) reply.header('connection', 'close');
-    done();
-  });
-}
-
 async function startServer() {
   const settings = readServerSettings(process.env);
   const adapters = createAdapters(settings);
@@ -42,7 +33,6 @@ async function startServer() {
     pino.destination({ sync: false }),
   );
   const server = await createServer({ settings, logger, adapters });
-  closeConnectionsOnShutdown(server);
   // Nest reports http: even when its adapter serves TLS.
   const url = (await startListening(server)).replace(
     /^https?/,

@@ -36,4 +36,6 @@ export async function checkHttpConnection(sendRequest) {
   const { status } = await sendRequest({ method: 'HEAD' });
   if (status === 401 || status === 403)
     throw new Error(`the token was refused with HTTP status ${status}`);
+  if ([502, 503, 504].includes(status))
+    throw new Error(`the service is unavailable, with HTTP status ${status}`);
 }

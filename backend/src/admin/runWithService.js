@@ -9,7 +9,10 @@ export async function runWithService(
   work,
 ) {
   const core = CoreModule.register({
-    settings: { database: readDatabaseSettings(environment) },
+    settings: {
+      database: readDatabaseSettings(environment),
+      allowsLongTransactions: true,
+    },
     logger: pino({ level: 'warn' }, process.stderr),
     adapters,
   });

@@ -11,6 +11,15 @@ const POOL_SIZE = 16;
 const CONNECT_TIMEOUT_MS = 5000;
 const MAX_TRANSACTION_ATTEMPTS = 4;
 
+// A lost peer may never close its connection, so each side gives up by itself.
+const TIMEOUTS_MS = {
+  statement_timeout: 10_000,
+  // Enforced by pg, for when PostgreSQL's own timeout cannot arrive.
+  query_timeout: 12_000,
+  // Releases the locks of a process that PostgreSQL can no longer reach.
+  idle_in_transaction_session_timeout: 15_000,
+};
+
 // Every statement of Badlo's is an index lookup. These options plan each one
 // once, and keep a plan made for a tiny table from scanning it when it has grown.
 const PLANNER_OPTIONS = [
@@ -73,6 +82,7 @@ export class Database {
   constructor(settings, logger) {
     this.pool = new Pool({
       ...settings.database,
+      ...(settings.allowsLongTransactions ? {} : TIMEOUTS_MS),
       max: POOL_SIZE,
       connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
       keepAlive: true,
@@ -120,7 +130,9 @@ export class Database {
         await transaction.queryRows('COMMIT');
         return result;
       } catch (error) {
-        await transaction.queryRows('ROLLBACK').catch(ignoreError);
+        // A broken connection is closed instead, which also rolls back.
+        if (error.code !== 'database_unavailable')
+          await transaction.queryRows('ROLLBACK').catch(ignoreError);
         throw error;
       }
     });

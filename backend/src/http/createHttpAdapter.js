@@ -26,6 +26,7 @@ export function createHttpAdapter({ tls, trustProxy }) {
     trustProxy,
     bodyLimit: MAX_BODY_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
+    return503OnClosing: false,
     genReqId: () => randomUUID(),
     // Each route's schema limits its own parameters, and names the one that is too long.
     routerOptions: { maxParamLength: maxHeaderSize },
@@ -62,6 +63,12 @@ export function createHttpAdapter({ tls, trustProxy }) {
     } else {
       done();
     }
+  });
+
+  // At shutdown, a connection kept alive after its last response would delay the exit.
+  fastify.addHook('onSend', (_request, reply, _payload, done) => {
+    if (!fastify.server.listening) reply.header('connection', 'close');
+    done();
   });
 
   return adapter;
