@@ -17,6 +17,8 @@ const MAX_REGISTRATION_LENGTH = 32;
 const GARBLED_TEXT = /\ufffd|\?\?|à[¤¥]|Ã[\u00a0-\u00bf]/;
 const EMPTY_MARKERS = /^(-+|n\/a|null)$/i;
 const SPREADSHEET_ERROR = /^#(N\/A|REF!|VALUE!|NAME\?|DIV\/0!|#+)$/;
+const NO_PARTNER_WORDS = ['na', 'nil', 'no', 'none', 'own', 'ownfleet'];
+const WORKBOOK_DATE = /^\d{4}-\d\d-\d\dT[\d:.]+Z$/;
 const SCIENTIFIC_NOTATION = /^\d+([.,]\d+E\+?|E\+)\d+$/i;
 
 /** Returns the cell's text with whitespace collapsed, or '' for an empty cell. */
@@ -34,6 +36,10 @@ export function cleanCell(cell) {
     throw new Error(
       'has a control character. Save the file as .xlsx or as CSV UTF-8.',
     );
+  if (WORKBOOK_DATE.test(text))
+    throw new Error(
+      'a spreadsheet turned this into a date. Format the column as text and enter it again.',
+    );
   if (SPREADSHEET_ERROR.test(text))
     throw new Error(`holds the spreadsheet error ${text}.`);
   if (text.length > MAX_CELL_LENGTH)
@@ -43,6 +49,10 @@ export function cleanCell(cell) {
 
 export function parseName(text) {
   return text;
+}
+
+export function parsePartnerName(text) {
+  return NO_PARTNER_WORDS.includes(toWordKey(text)) ? null : text;
 }
 
 /** Undoes what spreadsheets do to an identifier, and refuses what cannot be undone. */

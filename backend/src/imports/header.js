@@ -9,13 +9,11 @@ export function toWordKey(text) {
     .replace(/[^\p{L}\p{N}]/gu, '');
 }
 
-/** Lists the cells that carry the column's own name or, failing that, its first alias found. */
+/** Lists the cells that carry the column's own name or, failing that, any of its aliases. */
 function findColumnIndexes(headingKeys, name, { aliases = [] }) {
-  const key = [name, ...aliases]
-    .map(toWordKey)
-    .find(candidate => headingKeys.includes(candidate));
+  const keys = headingKeys.includes(name) ? [name] : aliases.map(toWordKey);
   return headingKeys.flatMap((headingKey, index) =>
-    headingKey === key ? [index] : [],
+    keys.includes(headingKey) ? [index] : [],
   );
 }
 
@@ -32,7 +30,11 @@ function matchHeader({ line, cells }, columns) {
     const indexes = findColumnIndexes(headingKeys, name, column);
     if (indexes.length > 0) header.indexByColumn.set(name, indexes[0]);
     else if (!column.isOptional) header.missingColumns.push(name);
-    if (indexes.length > 1) header.repeatedColumns.push(name);
+    if (indexes.length > 1)
+      header.repeatedColumns.push({
+        name,
+        headings: indexes.map(index => cells[index]),
+      });
   }
   return header;
 }

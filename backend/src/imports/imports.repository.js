@@ -104,21 +104,21 @@ export class ImportsRepository {
     };
   }
 
-  /** A "yes" never replaces a stored withdrawal. Resolves to the `{ id }` of each changed rider. */
+  /** A "yes" never replaces a stored "no". Resolves to the `{ id }` of each changed rider. */
   saveConsents(transaction, json) {
     return transaction.queryRows(
       `WITH answers AS (
          SELECT riders.id, riders.partner_id, consent FROM ${RIDER_ROWS} JOIN riders ON riders.ref = input.ref
          WHERE consent IS NOT NULL
-       ), granted AS (
+       ), inserted AS (
          INSERT INTO rider_consents (rider_id, partner_id, granted)
-         SELECT id, partner_id, true FROM answers WHERE consent = 'yes' AND partner_id IS NOT NULL
+         SELECT id, partner_id, consent = 'yes' FROM answers WHERE partner_id IS NOT NULL
          ON CONFLICT DO NOTHING RETURNING rider_id
        ), withdrawn AS (
          UPDATE rider_consents SET granted = false FROM answers
          WHERE rider_id = answers.id AND consent = 'no' AND granted RETURNING rider_id
        )
-       SELECT rider_id AS id FROM granted UNION SELECT rider_id FROM withdrawn`,
+       SELECT rider_id AS id FROM inserted UNION SELECT rider_id FROM withdrawn`,
       [json],
     );
   }

@@ -15,7 +15,7 @@ import { readTable } from './readTable';
 
 /**
  * An importer supplies:
- * - `columns`, each with `aliases`, `parse(text)` and `isOptional`;
+ * - `columns`, each with `aliases`, `parse(text)`, `isOptional` and `clearsWhenEmpty`;
  * - `getKey(row)`, which identifies a record;
  * - `prepareRows(transaction, rows, report)`, which adds to `report.errors` and
  *   `report.warnings` and resolves to the rows to save;

@@ -18,6 +18,8 @@ function parseRecord(record, header, columns) {
   }
   for (const [name, index] of header.indexByColumn) {
     try {
+      if (index >= record.cells.length && columns[name].clearsWhenEmpty)
+        throw new Error('is missing. To clear it, leave an empty cell.');
       const text = cleanCell(record.cells[index] ?? '');
       if (!text && !columns[name].isOptional) throw new Error('is empty.');
       row[name] = text ? columns[name].parse(text) : null;
@@ -37,8 +39,12 @@ function isDataRecord(record, header) {
 
 /** Turns a table into one row for each record that it describes, with every error found on the way. */
 export function parseRows({ header, records }, importer) {
-  const errors = header.repeatedColumns.map(name =>
-    describeCell(header, name, 'appears more than once.'),
+  const errors = header.repeatedColumns.map(({ name, headings }) =>
+    describeCell(
+      header,
+      name,
+      `appears more than once (${headings.join(', ')}). Keep one, or call the right one "${name}".`,
+    ),
   );
   const rowsByKey = new Map();
 

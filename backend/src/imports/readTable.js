@@ -31,7 +31,7 @@ async function listSheetCandidates(path) {
   return sheets.map(({ sheet, data }) => {
     const records = data.map((cells, index) => ({
       line: index + 1,
-      cells: cells.map(cell => String(cell ?? '')),
+      cells: cells.map(cell => cell?.toISOString?.() ?? String(cell ?? '')),
     }));
     return {
       sheet,

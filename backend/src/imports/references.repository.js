@@ -56,11 +56,14 @@ export class ReferencesRepository {
     );
   }
 
-  /** Maps "<vehicle id> <slot>" to 'import' or 'event', whichever last filled the slot. */
+  /** Maps "<vehicle id> <slot>" to 'import' if an imported battery is in it, or to 'event' if it has a later history. */
   findSlotSources(transaction, vehicleIds) {
     return queryMap(
       transaction,
-      `SELECT vehicle_id || ' ' || slot AS key, CASE WHEN isfinite(placed_at) THEN 'event' ELSE 'import' END AS value
+      `SELECT vehicle_id || ' ' || slot AS key, coalesce((
+         SELECT 'import' FROM batteries
+         WHERE vehicle_id = vehicle_slots.vehicle_id AND slot = vehicle_slots.slot AND placed_at = '-infinity'
+       ), 'event') AS value
        FROM vehicle_slots WHERE vehicle_id = ANY($1)`,
       vehicleIds,
     );

@@ -131,6 +131,18 @@ test.each([
     'Line 1, column name: appears more than once',
   ],
   [
+    'two headings that could be the serial',
+    'batteries',
+    'Serial No,Battery ID,Status\n1,BX1,faulty',
+    'appears more than once (Serial No, Battery ID)',
+  ],
+  [
+    'a row that ends before its rider',
+    'vehicles',
+    'registration,type,slots,zone,rider\nA1,cargo,1,West',
+    'column rider: is missing',
+  ],
+  [
     'scientific notation',
     'batteries',
     'serial,status\n\n1.23E+14,faulty',
@@ -188,6 +200,16 @@ test('a serial that a workbook holds as a rounded number is refused', async () =
   await expect(
     importTable('batteries', workbook, { extension: 'xlsx' }),
   ).rejects.toThrow('lost digits');
+});
+
+test('a serial that a workbook holds as a date is refused', async () => {
+  const workbook = await toWorkbook([
+    ['serial', 'status'],
+    [{ value: new Date(), format: 'dd-mm-yyyy' }, 'faulty'],
+  ]);
+  await expect(
+    importTable('batteries', workbook, { extension: 'xlsx' }),
+  ).rejects.toThrow('into a date');
 });
 
 test('any text in any cell is imported or refused by line, and never reaches SQL as an error', async () => {

@@ -172,6 +172,31 @@ describe('importing again', () => {
   });
 });
 
+test('an older "yes" does not replace an imported "no"', async () => {
+  const buildFile = answer =>
+    `ref,name,phone,partner,consent\nREFUSED,Someone,1234,Yamuna,${answer}`;
+  await importTable('riders', buildFile('no'));
+  expect(await importTable('riders', buildFile('yes'))).toMatchObject({
+    unchangedCount: 1,
+    warnings: [expect.any(String)],
+  });
+});
+
+test.each(['NA', 'None', 'Own fleet'])(
+  'the partner "%s" means none',
+  async name => {
+    await importTable(
+      'riders',
+      `ref,name,phone,partner\nSOLO,Someone,1234,${name}`,
+    );
+    expect(
+      await server.database.queryRow('SELECT FROM partners WHERE name = $1', [
+        name,
+      ]),
+    ).toBeNull();
+  },
+);
+
 describe('an imported placement', () => {
   const buildPlacementFile = (vehicle, ...serials) =>
     [

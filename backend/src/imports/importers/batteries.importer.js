@@ -143,7 +143,7 @@ export class BatteriesImporter {
           describeCell(
             placement,
             'slot',
-            `the slot has a newer placement, so ${placement.serial} is in_transit.`,
+            `an event or an agent has already used this slot, so ${placement.serial} is in_transit.`,
           ),
         );
       }

@@ -4,6 +4,7 @@ import {
   createChoiceParser,
   parseCode,
   parseName,
+  parsePartnerName,
   parsePhoneLast4,
 } from '../cellParsers';
 import { describeCell } from '../importError';
@@ -26,8 +27,9 @@ export class RidersImporter {
     phone: { aliases: PHONE_ALIASES, parse: parsePhoneLast4 },
     partner: {
       aliases: ['partner name', 'partner fleet', 'fleet'],
-      parse: parseName,
+      parse: parsePartnerName,
       isOptional: true,
+      clearsWhenEmpty: true,
     },
     consent: {
       aliases: ['sharing consent'],

@@ -34,6 +34,7 @@ export class StaffImporter {
       aliases: PHONE_ALIASES,
       parse: parsePhoneNumber,
       isOptional: true,
+      clearsWhenEmpty: true,
     },
   };
 

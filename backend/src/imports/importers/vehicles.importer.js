@@ -52,7 +52,7 @@ export class VehiclesImporter {
       parse: parseSlotNumber,
     },
     zone: ZONE_COLUMN,
-    rider: RIDER_COLUMN,
+    rider: { ...RIDER_COLUMN, clearsWhenEmpty: true },
     status: {
       aliases: ['vehicle status'],
       parse: createChoiceParser(VEHICLE_STATUSES, STATUS_SYNONYMS),
