@@ -41,14 +41,12 @@ export class CommandAnswersService {
   }
 
   recordAnswer(knownCommand, answer) {
-    return this.lifecycle.changeCommand(
-      knownCommand,
-      ({ transaction, command }) =>
-        this.addAnswer(transaction, command, normalizeAnswer(command, answer)),
+    return this.lifecycle.changeCommand(knownCommand, context =>
+      this.addAnswer(context, normalizeAnswer(context.command, answer)),
     );
   }
 
-  async addAnswer(transaction, command, answer) {
+  async addAnswer({ transaction, command, vehicle }, answer) {
     const isRepeat = command.answers.some(
       ({ state, errorCode }) =>
         state === answer.state && errorCode === answer.errorCode,
@@ -72,7 +70,7 @@ export class CommandAnswersService {
 
     const applied = await this.lifecycle
       .getType(command)
-      .applyConfirmation(transaction, command, answer.at);
+      .applyConfirmation(transaction, command, answer.at, vehicle);
     return isPending
       ? resolveCommand({ ...answered, applied }, 'acknowledged')
       : { ...answered, applied, lateConfirmedAt: new Date() };

@@ -22,7 +22,7 @@ export function resolveCommand(command, state, errorCode = null) {
  * What all command types share. A type supplies:
  * - `auditAction`;
  * - `checkRule(transaction, command, vehicle)`, giving `{ problem, targetId, slot }`;
- * - `applyConfirmation(transaction, command, at)`, giving whether the command now holds.
+ * - `applyConfirmation(transaction, command, at, vehicle)`, giving whether the command now holds.
  */
 @Injectable()
 @Dependencies(

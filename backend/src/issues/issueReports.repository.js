@@ -10,7 +10,7 @@ export class IssueReportsRepository {
 
   findReport(id) {
     return this.database.queryRow(
-      `SELECT vehicle_id AS "vehicleId", category, description, photo_paths AS "photoPaths", created_by AS "createdBy"
+      `SELECT vehicle_id AS "vehicleId", rider_id AS "riderId", category, description, photo_paths AS "photoPaths", created_by AS "createdBy"
        FROM issues WHERE id = $1`,
       [id],
     );

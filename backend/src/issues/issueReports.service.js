@@ -27,7 +27,10 @@ export class IssueReportsService {
     } = request;
     if (!(await this.reports.findReport(id)))
       await this.insertReport(caller, { ...request, id });
-    assertSameContent(await this.reports.findReport(id), {
+    const stored = await this.reports.findReport(id);
+    const { riderId = stored.riderId } = request;
+    assertSameContent(stored, {
+      riderId,
       vehicleId,
       category,
       description,

@@ -70,6 +70,10 @@ export class KeyfobsService {
     });
   }
 
+  hasUndeliveredNotice(transaction, uid) {
+    return this.notices.hasUndeliveredNotice(transaction, 'keyfob.status', uid);
+  }
+
   /** Queues a notice with the keyfob's current status. */
   async notifyStations(transaction, uid) {
     await this.notices.insertNotice(

@@ -16,6 +16,14 @@ export class NoticesRepository {
     );
   }
 
+  async hasUndeliveredNotice(transaction, type, recordId) {
+    const row = await transaction.queryRow(
+      'SELECT FROM notices WHERE type = $1 AND record_id = $2 AND delivered_at IS NULL',
+      [type, recordId],
+    );
+    return row !== null;
+  }
+
   /** Leases due notices that no earlier notice about the same record is ahead of. */
   claimDueNotices(maxCount, leaseMs) {
     return this.database.queryRows(

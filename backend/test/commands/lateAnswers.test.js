@@ -5,6 +5,7 @@ import {
   buildResultEvent,
   buildUnlock,
   completeCommand,
+  startCommand,
   timeOutCommand,
   waitForCommand,
 } from '../../../test/support/requests';
@@ -107,4 +108,56 @@ test("a late provisioning yields to the rider's newer fob, and the stations are 
     status: 'validated',
     riderRef: null,
   });
+});
+
+test('an issue whose placement is reported before its confirmation still succeeds', async () => {
+  const vehicle = await zone.createVehicle({ charges: [] });
+  const battery = await server.createBattery();
+  server.batteryBackend.mode = 'down';
+  const command = await startCommand(zone.agent, buildIssue(vehicle, battery));
+  await server.sendBatteryEvents(buildPlacedEvent(battery, vehicle));
+  server.batteryBackend.mode = 'acknowledge';
+  expect(await waitForCommand(zone.agent, command)).toMatchObject({
+    state: 'acknowledged',
+    applied: true,
+  });
+});
+
+test('a late issue into a slot that no longer exists is recorded and changes nothing', async () => {
+  const vehicle = await zone.createVehicle({ charges: [] });
+  const command = await timeOutCommand(
+    server,
+    zone.agent,
+    buildIssue(vehicle, await server.createBattery(), 2),
+  );
+  await server.database.queryRows(
+    'UPDATE vehicles SET slot_count = 1 WHERE id = $1',
+    [vehicle.id],
+  );
+  expect(await confirmLate(command)).toMatchObject({
+    batteries: [],
+    lateCommand: { applied: false },
+  });
+});
+
+test('a fob that is provisioned behind an undelivered correction gets a newer notice', async () => {
+  const keyfob = await server.createKeyfob({ status: 'validated' });
+  await server.insertRow('notices', {
+    type: 'keyfob.status',
+    recordId: keyfob.uid,
+    payload: { status: 'validated' },
+    nextAttemptAt: 'infinity',
+  });
+  await completeCommand(
+    zone.agent,
+    buildProvision(await zone.createVehicle({ keyfob: null }), keyfob),
+  );
+  const notices = await server.database.queryRows(
+    'SELECT payload FROM notices WHERE record_id = $1 ORDER BY sequence_number',
+    [keyfob.uid],
+  );
+  expect(notices.map(({ payload }) => payload.status)).toEqual([
+    'validated',
+    'active',
+  ]);
 });

@@ -116,3 +116,8 @@ test('check 11: deleting an issue is refused, and its row is unchanged', async (
   expect((await zone.agent.send('DELETE', `/issues/${id}`)).status).toBe(405);
   expect(await readRow()).toEqual({ ...before, id });
 });
+
+test('a used id with another rider is a conflict', async () => {
+  const { id } = await reportIssue();
+  expect((await reportIssue({ id, riderId: null })).code).toBe('id_conflict');
+});

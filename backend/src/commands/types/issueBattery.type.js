@@ -12,9 +12,13 @@ export class IssueBatteryType {
     this.batteries = batteries;
   }
 
-  async checkRule(transaction, { targetId, slot }, vehicle) {
+  async checkRule(transaction, command, vehicle) {
+    const { targetId, slot } = command;
     const battery = await this.batteries.lockBattery(transaction, targetId);
     if (!battery) return { problem: new ProblemError('battery_unknown') };
+    // An event may report a pending command's own effect before its confirmation arrives.
+    if (command.state === 'pending' && isInCommandSlot(battery, command))
+      return { problem: null };
     return {
       problem: findIssueProblem(vehicle, battery, slot),
       targetId: battery.serial,
@@ -22,7 +26,8 @@ export class IssueBatteryType {
     };
   }
 
-  async applyConfirmation(transaction, command, at) {
+  async applyConfirmation(transaction, command, at, vehicle) {
+    if (command.slot > vehicle.slotCount) return false;
     const battery = await this.batteries.lockBattery(
       transaction,
       command.targetId,

@@ -39,8 +39,12 @@ export class ProvisionKeyfobType {
     const keyfob = await this.keyfobs.lockKeyfob(transaction, uid);
     const isActiveForRider =
       keyfob.status === 'active' && keyfob.riderId === riderId;
-    // The stations now accept a fob that Badlo does not, and must be corrected.
-    if (!isActiveForRider)
+    // The stations must be corrected if they now accept a fob that Badlo does not,
+    // or if an earlier correction that is still on its way would block this one.
+    if (
+      !isActiveForRider ||
+      (await this.keyfobsService.hasUndeliveredNotice(transaction, uid))
+    )
       await this.keyfobsService.notifyStations(transaction, uid);
     return isActiveForRider;
   }

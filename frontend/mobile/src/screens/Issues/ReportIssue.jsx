@@ -13,9 +13,9 @@ import { PhotoField } from '../../components/issue/PhotoField';
 import { ScreenLayout } from '../../components/layout/ScreenLayout';
 import { VehicleLink } from '../../components/vehicle/VehicleLink';
 import { useFinish } from '../../hooks/useFinish';
+import { useOpenIssues } from '../../hooks/useIssues';
 import { useReportDraft } from '../../hooks/useReportDraft';
 import { useTask } from '../../hooks/useTask';
-import { useOpenIssues } from '../../hooks/useIssues';
 import { selectIsOnline } from '../../store/slices/connectivity';
 
 function OpenIssuesReminder({ vehicleId, reportId }) {
