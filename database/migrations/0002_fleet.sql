@@ -62,8 +62,9 @@ CREATE TABLE vehicles (
     MATCH FULL ON UPDATE CASCADE
 );
 CREATE INDEX vehicles_rider_index ON vehicles (rider_id);
-CREATE INDEX vehicles_phone_index ON vehicles (zone_id, rider_phone_last4);
-CREATE INDEX vehicles_suffix_index ON vehicles (zone_id, registration_suffix);
+-- The zone comes second, so that no plan reads a whole zone to find one vehicle.
+CREATE INDEX vehicles_phone_index ON vehicles (rider_phone_last4, zone_id);
+CREATE INDEX vehicles_suffix_index ON vehicles (registration_suffix, zone_id);
 CALL protect_records('vehicles', 'vehicle',
   omitted_columns => '{registration_key, registration_suffix, rider_phone_last4}');
 

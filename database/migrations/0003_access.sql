@@ -26,7 +26,7 @@ CREATE TABLE sessions (
   expires_at timestamptz(3) NOT NULL,
   revoked_at timestamptz(3)
 );
-CREATE INDEX sessions_staff_index ON sessions (staff_id) WHERE revoked_at IS NULL;
+CREATE INDEX sessions_staff_index ON sessions (staff_id);
 CALL protect_records('sessions', 'session');
 
 CREATE FUNCTION revoke_staff_sessions() RETURNS trigger LANGUAGE plpgsql AS $$

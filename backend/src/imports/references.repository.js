@@ -42,7 +42,7 @@ export class ReferencesRepository {
     return queryMap(
       transaction,
       `SELECT registration_key AS key, serial AS value
-       FROM vehicles JOIN batteries ON vehicle_id = vehicles.id AND slot = 2
+       FROM vehicles, LATERAL (SELECT serial FROM batteries WHERE vehicle_id = vehicles.id AND slot = 2 LIMIT 1) battery
        WHERE registration_key = ANY($1)`,
       registrationKeys,
     );

@@ -61,8 +61,9 @@ export class PartnersRepository {
 
   findIssueWithPhoto(partnerId, photoPath) {
     return this.database.queryRow(
-      `SELECT ${CONSENT_COLUMNS} FROM issues JOIN riders ON riders.id = issues.rider_id
-       WHERE issues.partner_id = $1 AND photo_paths @> ARRAY[$2]`,
+      `WITH issue AS MATERIALIZED (SELECT rider_id, partner_id FROM issues WHERE photo_paths @> ARRAY[$2])
+       SELECT ${CONSENT_COLUMNS} FROM issue JOIN riders ON riders.id = issue.rider_id
+       WHERE issue.partner_id = $1`,
       [partnerId, photoPath],
     );
   }

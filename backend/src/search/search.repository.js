@@ -3,7 +3,7 @@ import { createBatchLoader } from '../database/batchLoader';
 import { Database } from '../database/database';
 
 // Each branch runs only for a search that has its kind of key.
-const SEARCH_SQL = `
+export const SEARCH_SQL = `
   SELECT (
     SELECT coalesce(json_agg(json_build_object(
       'id', match.id,
