@@ -24,7 +24,7 @@ CREATE TABLE issues (
   updated_at timestamptz(3) NOT NULL DEFAULT now(),
   CHECK ((lat IS NULL) = (lng IS NULL))
 );
-CREATE INDEX issues_zone_index ON issues (zone_id, status, created_at, id);
+CREATE INDEX issues_zone_index ON issues (zone_id, status, created_at, id) INCLUDE (assignee_id);
 CREATE INDEX issues_assignee_index ON issues (assignee_id, status, created_at, id);
 CREATE INDEX issues_partner_index ON issues (partner_id, created_at, id) WHERE partner_id IS NOT NULL;
 CREATE INDEX issues_photo_index ON issues USING gin (photo_paths) WITH (fastupdate = off);

@@ -1,7 +1,7 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import { Database } from '../database/database';
 
-const NOTE_COLUMNS = `
+export const NOTE_COLUMNS = `
   id, issue_id AS "issueId", author_id AS "authorId",
   (SELECT name FROM staff WHERE id = author_id) AS "authorName", text, created_at AS "createdAt"`;
 
@@ -16,13 +16,6 @@ export class IssueNotesRepository {
     return this.database.queryRow(
       `SELECT ${NOTE_COLUMNS} FROM issue_notes WHERE id = $1`,
       [id],
-    );
-  }
-
-  listNotes(issueId) {
-    return this.database.queryRows(
-      `SELECT ${NOTE_COLUMNS} FROM issue_notes WHERE issue_id = $1 ORDER BY created_at`,
-      [issueId],
     );
   }
 

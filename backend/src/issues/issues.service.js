@@ -13,6 +13,7 @@ import {
   requireFound,
   throwIfProblem,
 } from '../http/assertions';
+import { serializePage } from '../http/operation';
 import {
   buildPage,
   decodeCursor,
@@ -42,7 +43,7 @@ export class IssuesService {
         decodeCursor(cursor, timeAndIdCursorSchema) ?? FIRST_TIME_AND_ID,
       rowCount: limit + 1,
     });
-    return buildPage(rows, limit);
+    return serializePage(buildPage(rows, limit));
   }
 
   countIssues(caller) {
@@ -50,12 +51,7 @@ export class IssuesService {
   }
 
   async getIssue(caller, id) {
-    const issue = requireFound(await this.issues.findIssue(id, caller.zoneId));
-    const [notes, history] = await Promise.all([
-      this.notes.listNotes(id),
-      this.issues.listChanges(id),
-    ]);
-    return { ...issue, notes, history };
+    return requireFound(await this.issues.findDetailJson(id, caller.zoneId));
   }
 
   async changeIssue(caller, id, change) {
