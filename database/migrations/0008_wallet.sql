@@ -53,11 +53,29 @@ BEGIN
     WHERE rider_ref = ref AND at >= boundary AND at <= stated.at);
 END $$;
 
+-- The same value as get_balance_before. After the last stated balance, it counts
+-- back from the rider's stored balance, so a recent page reads only recent entries.
+CREATE FUNCTION get_opening_balance(wallet_ref text, boundary timestamptz) RETURNS bigint
+LANGUAGE plpgsql STABLE AS $$
+DECLARE
+  current_balance bigint := (SELECT wallet_balance_paise FROM riders WHERE ref = wallet_ref);
+BEGIN
+  IF current_balance IS NULL
+    OR EXISTS (SELECT FROM wallet_balances WHERE rider_ref = wallet_ref AND at >= boundary)
+  THEN
+    RETURN get_balance_before(wallet_ref, boundary);
+  END IF;
+  RETURN current_balance - (
+    SELECT coalesce(sum(amount_paise), 0) FROM wallet_entries WHERE rider_ref = wallet_ref AND at >= boundary);
+END $$;
+
 -- A rider's statement between two times, both inclusive: the entries, and an
 -- 'unexplained' line wherever they do not add up to the next stated balance.
 -- Lines are ordered by (at, sort_key), which puts a difference after its entries.
 CREATE FUNCTION list_statement_lines(ref text, first_at timestamptz, last_at timestamptz)
-RETURNS TABLE (at timestamptz, sort_key text, id text, kind text, amount_paise bigint, balance_after_paise bigint)
+RETURNS TABLE (
+  at timestamptz, sort_key text, id text, kind text, amount_paise bigint, note text, balance_after_paise bigint
+)
 LANGUAGE sql STABLE AS $$
   WITH differences AS MATERIALIZED (
     SELECT stated.at, stated.balance_paise - previous.balance_paise - (
@@ -72,12 +90,12 @@ LANGUAGE sql STABLE AS $$
     ) previous
     WHERE stated.rider_ref = ref AND stated.at BETWEEN first_at AND last_at
   ), lines AS (
-    SELECT at, 'entry:' || id AS sort_key, id, kind::text, amount_paise
+    SELECT at, 'entry:' || id AS sort_key, id, kind::text, amount_paise, note
     FROM wallet_entries WHERE rider_ref = ref AND at BETWEEN first_at AND last_at
     UNION ALL
-    SELECT at, 'unexplained', NULL, 'unexplained', amount_paise FROM differences WHERE amount_paise <> 0
+    SELECT at, 'unexplained', NULL, 'unexplained', amount_paise, NULL FROM differences WHERE amount_paise <> 0
   )
-  SELECT lines.*, (SELECT get_balance_before(ref, first_at))
+  SELECT lines.*, (SELECT get_opening_balance(ref, first_at))
     + (sum(amount_paise) OVER (ORDER BY at, sort_key ROWS UNBOUNDED PRECEDING))::bigint
   FROM lines
 $$;

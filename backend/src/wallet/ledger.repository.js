@@ -8,10 +8,11 @@ const BALANCE_EVENTS = `json_to_recordset($1) AS event (
   index integer, "riderRef" text, "balancePaise" bigint, at timestamptz
 )`;
 
+/** Rows are inserted in key order, so that batches with the same events cannot deadlock. */
 @Injectable()
 export class LedgerRepository {
   /**
-   * Serialises ledger writers until commit. Rider rows cannot serve as locks,
+   * Serialises balance updates until commit. Rider rows cannot serve as locks,
    * because the ledger also holds riders who are not imported yet.
    */
   async lockLedger(transaction) {
@@ -23,12 +24,13 @@ export class LedgerRepository {
   /** Resolves to the `{ index }` of each event whose id is stored with other content. */
   async insertEntries(transaction, events) {
     const values = [JSON.stringify(events)];
-    await transaction.queryRows(
+    const insertedRows = await transaction.queryRows(
       `INSERT INTO wallet_entries (id, rider_ref, kind, amount_paise, note, at)
        SELECT id, "riderRef", kind, "amountPaise", note, at FROM ${ENTRY_EVENTS}
-       ORDER BY index ON CONFLICT DO NOTHING`,
+       ORDER BY id, index ON CONFLICT DO NOTHING RETURNING id`,
       values,
     );
+    if (insertedRows.length === events.length) return [];
     return transaction.queryRows(
       `SELECT index FROM ${ENTRY_EVENTS}
        WHERE (
@@ -46,7 +48,7 @@ export class LedgerRepository {
     await transaction.queryRows(
       `INSERT INTO wallet_balances (rider_ref, at, balance_paise)
        SELECT "riderRef", at, "balancePaise" FROM ${BALANCE_EVENTS}
-       ORDER BY index ON CONFLICT DO NOTHING`,
+       ORDER BY "riderRef", at, index ON CONFLICT DO NOTHING`,
       values,
     );
     return transaction.queryRows(

@@ -31,7 +31,6 @@ export class LedgerService {
     return this.database.runTransaction(
       BILLING_AUDIT_CONTEXT,
       async transaction => {
-        await this.ledger.lockLedger(transaction);
         const conflictingEntries = await this.ledger.insertEntries(
           transaction,
           selectEvents(events, 'wallet.entry'),
@@ -40,6 +39,8 @@ export class LedgerService {
           transaction,
           selectEvents(events, 'wallet.balance'),
         );
+        // Batches insert side by side. Whichever takes the lock last sees them all.
+        await this.ledger.lockLedger(transaction);
         await this.ledger.refreshRiderBalances(
           transaction,
           events.map(event => event.riderRef),

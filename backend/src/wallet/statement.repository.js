@@ -25,7 +25,7 @@ export class StatementRepository {
     );
   }
 
-  /** Lists lines before `position`, newest first. Only the time span of one page is computed. */
+  /** Lists lines before `position` as JSON text, newest first. Only the time span of one page is computed. */
   listLines({ riderRef, kind, position, rowCount }) {
     return this.database.queryRows(
       `WITH span AS MATERIALIZED (
@@ -35,15 +35,14 @@ export class StatementRepository {
            ORDER BY at DESC OFFSET $5 LIMIT 1
          ), '-infinity') AS first_at
        )
-       SELECT id, kind, amount_paise AS "amountPaise", balance_after_paise AS "balanceAfterPaise", at,
-         (SELECT note FROM wallet_entries WHERE id = line.id) AS note,
-         json_build_object('at', at, 'sortKey', sort_key) AS position
+       SELECT row_to_json(item)::text AS json, json_build_object('at', line.at, 'sortKey', sort_key) AS position
        FROM (
          SELECT line.* FROM span, list_statement_lines($1, span.first_at, $3) line
          WHERE (at, sort_key COLLATE "C") < ($3, $4) AND ($2::text IS NULL OR kind = $2)
          ORDER BY at DESC, sort_key COLLATE "C" DESC LIMIT $5
-       ) line
-       ORDER BY at DESC, sort_key COLLATE "C" DESC`,
+       ) line,
+       LATERAL (SELECT id, kind, amount_paise AS "amountPaise", balance_after_paise AS "balanceAfterPaise", at, note) item
+       ORDER BY line.at DESC, sort_key COLLATE "C" DESC`,
       [riderRef, kind, position.at, position.sortKey, rowCount],
     );
   }
@@ -68,7 +67,7 @@ export class StatementRepository {
   /** Resolves to the balance at the end of each of `dayCount` days from `since`. */
   async listClosingBalances(riderRef, since, dayCount) {
     const rows = await this.database.queryRows(
-      `SELECT (SELECT get_balance_before($1, $2)) + (sum(coalesce(change_paise, 0)) OVER (ORDER BY day_start))::bigint AS balance
+      `SELECT (SELECT get_opening_balance($1, $2)) + (sum(coalesce(change_paise, 0)) OVER (ORDER BY day_start))::bigint AS balance
        FROM generate_series($2::timestamptz, $2::timestamptz + ($3::integer - 1) * interval '24 hours', '24 hours') day_start
        LEFT JOIN (
          SELECT date_bin('24 hours', at, $2) AS day_start, sum(amount_paise) AS change_paise

@@ -3,6 +3,7 @@ import { textField, timeField } from '@badlo/domain/schemas/fields';
 import { Dependencies, Injectable } from '@nestjs/common';
 import { object } from 'yup';
 import { requireFound } from '../http/assertions';
+import { serializePage } from '../http/operation';
 import { buildPage, decodeCursor } from '../http/pagination';
 import { StatementRepository } from './statement.repository';
 
@@ -25,15 +26,13 @@ export class StatementService {
     const { riderRef } = requireFound(
       await this.statements.findVehicleWallet(vehicleId, caller.zoneId),
     );
-    return buildPage(
-      await this.statements.listLines({
-        riderRef,
-        kind,
-        position,
-        rowCount: limit + 1,
-      }),
-      limit,
-    );
+    const rows = await this.statements.listLines({
+      riderRef,
+      kind,
+      position,
+      rowCount: limit + 1,
+    });
+    return serializePage(buildPage(rows, limit));
   }
 
   async getSummary(caller, vehicleId) {
