@@ -33,6 +33,8 @@ CREATE INDEX audit_entries_action_index ON audit_entries (zone_id, action, at, s
   WHERE zone_id IS NOT NULL AND NOT is_step;
 CREATE INDEX audit_entries_staff_index ON audit_entries (zone_id, at, sequence_number)
   WHERE actor_id IS NOT NULL AND NOT is_step;
+CREATE INDEX audit_entries_staff_action_index ON audit_entries (zone_id, action, at, sequence_number)
+  WHERE actor_id IS NOT NULL AND NOT is_step;
 CREATE INDEX audit_entries_actor_index ON audit_entries (actor_id, at, sequence_number)
   WHERE actor_id IS NOT NULL AND NOT is_step;
 CREATE INDEX audit_entries_vehicle_index ON audit_entries (vehicle_id, at, sequence_number)
@@ -72,17 +74,20 @@ CALL forbid_updates('audit_entries');
 CREATE FUNCTION get_audit_context() RETURNS jsonb LANGUAGE sql STABLE
 RETURN coalesce(nullif(current_setting('badlo.audit_context', true), ''), '{"source": "system"}')::jsonb;
 
--- Returns the vehicle that a written row concerns, or null.
-CREATE FUNCTION find_audited_vehicle(entity_type text, old_row jsonb, new_row jsonb, context jsonb)
-RETURNS uuid LANGUAGE plpgsql STABLE AS $$
+-- Returns the vehicle that a written row concerns and its zone, or nulls.
+CREATE FUNCTION find_audited_vehicle(
+  entity_type text, old_row jsonb, new_row jsonb, context jsonb, OUT vehicle_id uuid, OUT vehicle_zone_id uuid
+) LANGUAGE plpgsql STABLE AS $$
 DECLARE
-  named_vehicle_id uuid := coalesce(new_row ->> 'vehicle_id', old_row ->> 'vehicle_id', context ->> 'vehicleId');
   named_rider_id uuid;
 BEGIN
-  IF entity_type = 'vehicle' THEN
-    RETURN new_row ->> 'id';
-  ELSIF named_vehicle_id IS NOT NULL THEN
-    RETURN named_vehicle_id;
+  vehicle_id := CASE entity_type
+    WHEN 'vehicle' THEN new_row ->> 'id'
+    ELSE coalesce(new_row ->> 'vehicle_id', old_row ->> 'vehicle_id', context ->> 'vehicleId')
+  END;
+  IF vehicle_id IS NOT NULL THEN
+    SELECT zone_id INTO vehicle_zone_id FROM vehicles WHERE id = vehicle_id;
+    RETURN;
   END IF;
 
   CASE entity_type
@@ -90,9 +95,9 @@ BEGIN
     WHEN 'keyfob' THEN named_rider_id := new_row ->> 'rider_id';
     WHEN 'keyfob_refusal' THEN
       SELECT rider_id INTO named_rider_id FROM keyfobs WHERE uid = new_row ->> 'uid';
-    ELSE RETURN NULL;
+    ELSE RETURN;
   END CASE;
-  RETURN (SELECT id FROM vehicles WHERE rider_id = named_rider_id LIMIT 1);
+  SELECT id, zone_id INTO vehicle_id, vehicle_zone_id FROM vehicles WHERE rider_id = named_rider_id;
 END $$;
 
 -- Trigger arguments: entity type, key column, array of columns to leave out.
@@ -104,6 +109,7 @@ DECLARE
   context jsonb := get_audit_context();
   old_row jsonb := to_jsonb(OLD);
   new_row jsonb := to_jsonb(NEW);
+  vehicle record;
   entry audit_entries;
 BEGIN
   IF TG_OP = 'INSERT' THEN
@@ -140,10 +146,11 @@ BEGIN
   END IF;
 
   entry.actor_id := context ->> 'actorId';
-  entry.vehicle_id := find_audited_vehicle(entity_type, old_row, new_row, context);
+  vehicle := find_audited_vehicle(entity_type, old_row, new_row, context);
+  entry.vehicle_id := vehicle.vehicle_id;
   -- An issue stays in its own zone, which is its actor's, when its vehicle moves.
   IF entry.vehicle_id IS NOT NULL AND entity_type NOT LIKE 'issue%' THEN
-    SELECT zone_id INTO entry.zone_id FROM vehicles WHERE id = entry.vehicle_id;
+    entry.zone_id := vehicle.vehicle_zone_id;
   ELSIF entry.actor_id IS NOT NULL THEN
     SELECT zone_id INTO entry.zone_id FROM staff WHERE id = entry.actor_id;
   END IF;

@@ -14,34 +14,43 @@ function getVisibleBefore({ before }) {
   return visible;
 }
 
+// A page converts hundreds of names. The schema's columns bound this cache.
+const fieldNamesByColumn = new Map();
+
+function getFieldName(column) {
+  if (!fieldNamesByColumn.has(column)) {
+    fieldNamesByColumn.set(
+      column,
+      column.replace(/_(.)/g, (_match, letter) => letter.toUpperCase()),
+    );
+  }
+  return fieldNamesByColumn.get(column);
+}
+
 function toCamelCaseKeys(values) {
   if (!values) return null;
-  const toCamelCase = column =>
-    column.replace(/_(.)/g, (_match, letter) => letter.toUpperCase());
-  return Object.fromEntries(
-    Object.entries(values).map(([column, value]) => [
-      toCamelCase(column),
-      value,
-    ]),
-  );
+  const fields = {};
+  for (const column of Object.keys(values))
+    fields[getFieldName(column)] = values[column];
+  return fields;
 }
 
 /** Lists `{ table, id }` for every record that an entry or its steps mention. */
 export function listReferences(entry) {
-  const references = [
-    { table: 'staff', id: entry.actorId },
-    { table: 'vehicles', id: entry.vehicleId },
-  ];
+  const references = [];
+  function addReference(table, id) {
+    if (id) references.push({ table, id });
+  }
+  addReference('staff', entry.actorId);
+  addReference('vehicles', entry.vehicleId);
   for (const write of [entry, ...entry.steps]) {
     const before = getVisibleBefore(write);
     for (const [column, table] of REFERENCED_TABLES) {
-      references.push(
-        { table, id: before?.[column] },
-        { table, id: write.after[column] },
-      );
+      addReference(table, before?.[column]);
+      addReference(table, write.after[column]);
     }
   }
-  return references.filter(reference => reference.id);
+  return references;
 }
 
 function formatWrite(write) {
@@ -53,11 +62,8 @@ function formatWrite(write) {
 }
 
 export function formatEntry(entry, labelsById) {
-  return {
-    ...formatWrite(entry),
-    steps: entry.steps.map(formatWrite),
-    labels: Object.fromEntries(
-      listReferences(entry).map(({ id }) => [id, labelsById.get(id)]),
-    ),
-  };
+  // With a prototype, V8 would build and keep a hidden class for every set of ids.
+  const labels = Object.create(null);
+  for (const { id } of listReferences(entry)) labels[id] = labelsById.get(id);
+  return { ...formatWrite(entry), steps: entry.steps.map(formatWrite), labels };
 }
