@@ -7,9 +7,9 @@ const INDIC_ZERO_OFFSET = 0x66;
 // Zero-width and direction marks, which chat and contact apps add to copied text.
 const INVISIBLE_MARKS = /[\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g;
 const DASHES = /[\u2010-\u2015\u2212]/g;
+const PRINTABLE_ASCII = /^[ -~]*$/;
 
-/** Trims and uppercases `text`, with ASCII digits and hyphens and no invisible marks. */
-export function normalizeIdentifier(text) {
+function normalizeUnicode(text) {
   return text
     .normalize('NFKC')
     .replace(INVISIBLE_MARKS, '')
@@ -17,9 +17,13 @@ export function normalizeIdentifier(text) {
     .replace(
       INDIC_DIGITS,
       digit => (digit.charCodeAt(0) % INDIC_BLOCK_SIZE) - INDIC_ZERO_OFFSET,
-    )
-    .trim()
-    .toUpperCase();
+    );
+}
+
+/** Trims and uppercases `text`, with ASCII digits and hyphens and no invisible marks. */
+export function normalizeIdentifier(text) {
+  const normalized = PRINTABLE_ASCII.test(text) ? text : normalizeUnicode(text);
+  return normalized.trim().toUpperCase();
 }
 
 function removeSeparators(text) {

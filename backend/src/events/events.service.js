@@ -15,7 +15,7 @@ const TYPE_NAMES = Object.keys(EVENT_TYPES);
 // Other requests are served between slices of a large batch.
 const EVENTS_PER_SLICE = 200;
 
-function parseEvent(input, scope, receivedAtMs) {
+function parseEvent(input, index, scope, receivedAtMs) {
   const type = input?.type;
   if (!TYPE_NAMES.includes(type))
     throw new ProblemError('field_not_allowed', {
@@ -28,7 +28,7 @@ function parseEvent(input, scope, receivedAtMs) {
   const atMs = Date.parse(event.at);
   if (atMs > receivedAtMs + MAX_CLOCK_SKEW_MS)
     throw new ProblemError('event_in_future');
-  return { type, atMs, ...event };
+  return Object.assign(event, { index, type, atMs });
 }
 
 async function parseBatch(inputs, scope, receivedAtMs) {
@@ -37,7 +37,7 @@ async function parseBatch(inputs, scope, receivedAtMs) {
   for (const [index, input] of inputs.entries()) {
     if (index > 0 && index % EVENTS_PER_SLICE === 0) await yieldToEventLoop();
     try {
-      events.push({ index, ...parseEvent(input, scope, receivedAtMs) });
+      events.push(parseEvent(input, index, scope, receivedAtMs));
     } catch (problem) {
       if (!(problem instanceof ProblemError)) throw problem;
       rejections.push({ index, problem });
