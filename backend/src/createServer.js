@@ -31,7 +31,7 @@ export async function createServer({ settings, adapters, logger }) {
       callerId: request.caller?.id,
     };
     logger.info(summary, 'request completed');
-    metrics.recordRequest(summary);
+    if (settings.metrics) metrics.recordRequest(summary);
     done();
   });
 

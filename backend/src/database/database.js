@@ -37,7 +37,9 @@ export const CONNECTION_OPTIONS = [
   ...PLANNER_OPTIONS,
   'search_path=public',
   'timezone=UTC',
-].map(option => `-c ${option}`).join(' ');
+]
+  .map(option => `-c ${option}`)
+  .join(' ');
 
 const typeParsers = new TypeOverrides();
 // pg would turn a date into local midnight, which can shift the day.
