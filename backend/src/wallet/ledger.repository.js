@@ -1,5 +1,7 @@
 import { Injectable } from '@nestjs/common';
 
+const LEDGER_LOCK_KEY = `hashtextextended('wallet_ledger', 0)`;
+
 const ENTRY_EVENTS = `json_to_recordset($1) AS event (
   index integer, id text, "riderRef" text, kind wallet_entry_kind, "amountPaise" bigint, note text, at timestamptz
 )`;
@@ -12,12 +14,23 @@ const BALANCE_EVENTS = `json_to_recordset($1) AS event (
 @Injectable()
 export class LedgerRepository {
   /**
-   * Serialises balance updates until commit. Rider rows cannot serve as locks,
-   * because the ledger also holds riders who are not imported yet.
+   * Holds back all balance updates until commit. An import needs this, because
+   * billing cannot lock the rows of riders that are not committed yet.
    */
   async lockLedger(transaction) {
     await transaction.queryRows(
-      `SELECT pg_advisory_xact_lock(hashtextextended('wallet_ledger', 0))`,
+      `SELECT pg_advisory_xact_lock(${LEDGER_LOCK_KEY})`,
+    );
+  }
+
+  /** Waits for any holder of `lockLedger`, then locks the riders in key order. */
+  async lockRiders(transaction, riderRefs) {
+    await transaction.queryRows(
+      `SELECT pg_advisory_xact_lock_shared(${LEDGER_LOCK_KEY})`,
+    );
+    await transaction.queryRows(
+      'SELECT FROM riders WHERE ref = ANY($1) ORDER BY ref FOR NO KEY UPDATE',
+      [riderRefs],
     );
   }
 
@@ -67,7 +80,7 @@ export class LedgerRepository {
     );
   }
 
-  /** Recomputes the riders' balances from the ledger. Call `lockLedger` first. */
+  /** Recomputes the riders' balances from the ledger. Call `lockRiders` or `lockLedger` first. */
   async refreshRiderBalances(transaction, riderRefs) {
     await transaction.queryRows(
       `WITH wallet AS MATERIALIZED (

@@ -4,6 +4,9 @@ import { BILLING_AUDIT_CONTEXT } from '../database/auditContext';
 import { Database } from '../database/database';
 import { LedgerRepository } from './ledger.repository';
 
+// Small transactions seldom share a rider, so concurrent batches seldom wait for each other.
+const EVENTS_PER_TRANSACTION = 250;
+
 function selectEvents(events, type) {
   return events
     .filter(event => event.type === type)
@@ -27,7 +30,21 @@ export class LedgerService {
     this.ledger = ledger;
   }
 
-  recordLedgerEvents(events) {
+  async recordLedgerEvents(events) {
+    const rejections = [];
+    for (
+      let start = 0;
+      start < events.length;
+      start += EVENTS_PER_TRANSACTION
+    ) {
+      const slice = events.slice(start, start + EVENTS_PER_TRANSACTION);
+      rejections.push(...(await this.commitEvents(slice)));
+    }
+    return rejections;
+  }
+
+  commitEvents(events) {
+    const riderRefs = events.map(event => event.riderRef);
     return this.database.runTransaction(
       BILLING_AUDIT_CONTEXT,
       async transaction => {
@@ -39,12 +56,9 @@ export class LedgerService {
           transaction,
           selectEvents(events, 'wallet.balance'),
         );
-        // Batches insert side by side. Whichever takes the lock last sees them all.
-        await this.ledger.lockLedger(transaction);
-        await this.ledger.refreshRiderBalances(
-          transaction,
-          events.map(event => event.riderRef),
-        );
+        // Whichever transaction locks a rider last sees the entries of the others.
+        await this.ledger.lockRiders(transaction, riderRefs);
+        await this.ledger.refreshRiderBalances(transaction, riderRefs);
         return [
           ...toRejections(conflictingEntries, 'wallet_entry_conflict'),
           ...toRejections(conflictingBalances, 'wallet_balance_conflict'),
