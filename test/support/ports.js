@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import { createServer } from 'node:net';
 
 /** Listens on a free loopback port and resets every connection, like a service that is down. */
-export async function occupyPort() {
+async function occupyPort() {
   const server = createServer(socket => socket.resetAndDestroy());
   await once(server.listen(0, '127.0.0.1'), 'listening');
   return {

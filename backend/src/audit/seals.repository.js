@@ -85,6 +85,10 @@ export class SealsRepository {
 
   /** Resolves to false if the head was already mailed on `day`. */
   async claimHeadMail(transaction, day, hash) {
+    // The transaction stays open while the mail is sent.
+    await transaction.queryRows(
+      `SET LOCAL idle_in_transaction_session_timeout = '2min'`,
+    );
     const row = await transaction.queryRow(
       'INSERT INTO audit_head_mails (day, hash) VALUES ($1, $2) ON CONFLICT DO NOTHING RETURNING day',
       [day, hash],

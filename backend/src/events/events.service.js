@@ -96,13 +96,14 @@ export class EventsService {
       this.ledger.recordCheckpoints(group, rejections),
     );
 
-    if (events.length > 0)
-      this.metrics.recordEventTime(
-        caller.role,
-        Math.max(...events.map(event => event.atMs)),
-      );
+    const rejectedIndexes = new Set(rejections.map(({ index }) => index));
+    const acceptedTimes = events
+      .filter(({ index }) => !rejectedIndexes.has(index))
+      .map(({ atMs }) => atMs);
+    if (acceptedTimes.length > 0)
+      this.metrics.recordEventTime(caller.role, Math.max(...acceptedTimes));
     return {
-      accepted: inputs.length - rejections.length,
+      accepted: acceptedTimes.length,
       rejected: rejections
         .map(({ index, problem }) => ({
           index,

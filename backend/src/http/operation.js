@@ -2,12 +2,6 @@ import { applyDecorators, Header, HttpCode, SetMetadata } from '@nestjs/common';
 
 export const OPERATION_METADATA = Symbol('operation');
 
-/** Returns a page as JSON text. Each item has the `json` that PostgreSQL serialised for it. */
-export function serializePage({ items, nextCursor }) {
-  const itemsJson = items.map(item => item.json).join(',');
-  return `{"items":[${itemsJson}],"nextCursor":${JSON.stringify(nextCursor)}}`;
-}
-
 /** Sets a route's success status and describes it for the OpenAPI document. */
 export function Operation(
   summary,

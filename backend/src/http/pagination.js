@@ -36,3 +36,9 @@ export function buildPage(rows, limit) {
       rows.length > limit ? encodeCursor(rows[limit - 1].position) : null,
   };
 }
+
+/** Returns a page as JSON text. Each item has the `json` that PostgreSQL serialised for it. */
+export function serializePage({ items, nextCursor }) {
+  const itemsJson = items.map(item => item.json).join(',');
+  return `{"items":[${itemsJson}],"nextCursor":${JSON.stringify(nextCursor)}}`;
+}

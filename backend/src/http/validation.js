@@ -8,7 +8,7 @@ function omitEmptyValues(query) {
   );
 }
 
-export class SchemaPipe {
+class SchemaPipe {
   /** `location` is OpenAPI's name for the part of the request that is validated. */
   constructor(location, schema) {
     this.location = location;

@@ -13,10 +13,10 @@ import {
   requireFound,
   throwIfProblem,
 } from '../http/assertions';
-import { serializePage } from '../http/operation';
 import {
   buildPage,
   decodeCursor,
+  serializePage,
   FIRST_TIME_AND_ID,
   timeAndIdCursorSchema,
 } from '../http/pagination';

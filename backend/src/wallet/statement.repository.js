@@ -18,7 +18,7 @@ export class StatementRepository {
   /** Resolves to null outside the zone. `riderRef` is null for a vehicle with no rider. */
   findVehicleWallet(vehicleId, zoneId) {
     return this.database.queryRow(
-      `SELECT riders.ref AS "riderRef", ${WALLET_COLUMNS}
+      `SELECT riders.id AS "riderId", riders.ref AS "riderRef", ${WALLET_COLUMNS}
        FROM vehicles LEFT JOIN riders ON riders.id = vehicles.rider_id
        WHERE vehicles.id = $1 AND vehicles.zone_id = $2`,
       [vehicleId, zoneId],

@@ -1,10 +1,10 @@
 import { addDays, getIndianDayStart, toIndianDay } from '@badlo/domain/days';
+import { ProblemError } from '@badlo/domain/errors';
 import { textField, timeField } from '@badlo/domain/schemas/fields';
 import { Dependencies, Injectable } from '@nestjs/common';
 import { object } from 'yup';
 import { requireFound } from '../http/assertions';
-import { serializePage } from '../http/operation';
-import { buildPage, decodeCursor } from '../http/pagination';
+import { buildPage, decodeCursor, serializePage } from '../http/pagination';
 import { StatementRepository } from './statement.repository';
 
 const SUMMARY_DAY_COUNT = 30;
@@ -21,11 +21,19 @@ export class StatementService {
     this.statements = statements;
   }
 
-  async listStatement(caller, vehicleId, { kind, cursor, limit }) {
-    const position = decodeCursor(cursor, cursorSchema) ?? FIRST_POSITION;
-    const { riderRef } = requireFound(
+  /** With `expectedRiderId`, one rider's wallet is never shown under another's name. */
+  async getWallet(caller, vehicleId, expectedRiderId) {
+    const { riderId, ...wallet } = requireFound(
       await this.statements.findVehicleWallet(vehicleId, caller.zoneId),
     );
+    if (expectedRiderId && expectedRiderId !== riderId)
+      throw new ProblemError('vehicle_rider_changed');
+    return wallet;
+  }
+
+  async listStatement(caller, vehicleId, { riderId, kind, cursor, limit }) {
+    const position = decodeCursor(cursor, cursorSchema) ?? FIRST_POSITION;
+    const { riderRef } = await this.getWallet(caller, vehicleId, riderId);
     const rows = await this.statements.listLines({
       riderRef,
       kind,
@@ -35,9 +43,11 @@ export class StatementService {
     return serializePage(buildPage(rows, limit));
   }
 
-  async getSummary(caller, vehicleId) {
-    const { riderRef, ...wallet } = requireFound(
-      await this.statements.findVehicleWallet(vehicleId, caller.zoneId),
+  async getSummary(caller, vehicleId, { riderId }) {
+    const { riderRef, ...wallet } = await this.getWallet(
+      caller,
+      vehicleId,
+      riderId,
     );
     const firstDay = addDays(toIndianDay(Date.now()), 1 - SUMMARY_DAY_COUNT);
     const since = getIndianDayStart(firstDay);

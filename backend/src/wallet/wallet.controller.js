@@ -3,6 +3,7 @@ import {
   enumField,
   idParamsSchema,
   pageFields,
+  uuidField,
 } from '@badlo/domain/schemas/fields';
 import { Bind, Controller, Dependencies, Get } from '@nestjs/common';
 import { object } from 'yup';
@@ -16,7 +17,8 @@ import {
   walletSummaryResponse,
 } from './wallet.responses';
 
-const statementQuerySchema = object({
+const walletQuerySchema = object({ riderId: uuidField() });
+const statementQuerySchema = walletQuerySchema.shape({
   kind: enumField(STATEMENT_LINE_KINDS),
   ...pageFields,
 });
@@ -33,9 +35,9 @@ export class WalletController {
   @Operation("Read the rider's balance and a summary of the last 30 days", {
     response: walletSummaryResponse,
   })
-  @Bind(Caller(), ValidParams(idParamsSchema))
-  getWalletSummary(caller, { id }) {
-    return this.statements.getSummary(caller, id);
+  @Bind(Caller(), ValidParams(idParamsSchema), ValidQuery(walletQuerySchema))
+  getWalletSummary(caller, { id }, query) {
+    return this.statements.getSummary(caller, id, query);
   }
 
   @Get('statement')

@@ -135,3 +135,12 @@ test('the summary covers the last 30 Indian days', async () => {
     10_300,
   ]);
 });
+
+test.each(['/wallet', '/statement'])(
+  '%s is refused for a rider who no longer has the vehicle',
+  async path => {
+    expect((await getResource(`${path}?riderId=${randomUUID()}`)).code).toBe(
+      'vehicle_rider_changed',
+    );
+  },
+);

@@ -9,7 +9,7 @@ import {
 } from './fields.js';
 import { keyfobUidField, serialField, slotField } from './roadside.js';
 
-export const MAX_EVENT_COUNT = 5000;
+const MAX_EVENT_COUNT = 5000;
 
 // ₹100 crore. Sums of many such amounts still fit a JavaScript integer.
 const MAX_PAISE = 1e11;
@@ -17,7 +17,7 @@ const MAX_PAISE = 1e11;
 const at = timeField().required();
 const paise = numberField().integer().min(-MAX_PAISE).max(MAX_PAISE).required();
 
-export const riderRefField = textField(100).required();
+const riderRefField = textField(100).required();
 
 function requireInVehicle(field) {
   return field

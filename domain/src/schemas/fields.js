@@ -95,7 +95,7 @@ export function dayField() {
   });
 }
 
-export function isValidTime(text) {
+function isValidTime(text) {
   return ISO_TIME.test(text) && isValidDay(text.slice(0, 10));
 }
 
