@@ -60,6 +60,17 @@ test('a known entry id with another amount is rejected', async () => {
   ).toMatchObject([{ index: 1, code: 'wallet_entry_conflict' }]);
 });
 
+test('concurrent batches of several transactions each count every entry', async () => {
+  const buildBatch = () =>
+    Array.from({ length: 600 }, () => buildEntry(1, getMinutesAgo(1)));
+  await server.sendWalletEvents(buildBalance(0, getMinutesAgo(2)));
+  await Promise.all([
+    server.sendWalletEvents(...buildBatch()),
+    server.sendWalletEvents(...buildBatch()),
+  ]);
+  expect((await getWallet()).balancePaise).toBe(1200);
+});
+
 test('another balance at the same time is rejected', async () => {
   const at = getMinutesAgo(1);
   await server.sendWalletEvents(buildBalance(100, at));
