@@ -108,6 +108,7 @@ RETURN placement.at > stored_at
 CREATE FUNCTION place_battery(placement battery_placement) RETURNS void LANGUAGE plpgsql AS $$
 DECLARE
   battery batteries;
+  displaced_serial text;
 BEGIN
   SELECT * INTO battery FROM batteries WHERE serial_key = placement.serial_key;
   IF battery.event_key = placement.event_key THEN
@@ -121,15 +122,19 @@ BEGIN
     SET placed_at = excluded.placed_at, event_key = excluded.event_key
     WHERE is_newer_placement(placement, stored.placed_at, stored.event_key);
 
-    IF FOUND THEN
-      UPDATE batteries SET status = 'in_transit', vehicle_id = NULL, slot = NULL, moved_at = placement.at
-      WHERE vehicle_id = placement.vehicle_id AND slot = placement.slot
-        AND serial_key <> placement.serial_key;
-    ELSE
+    IF NOT FOUND THEN
       -- A later placement into the slot has already displaced this battery.
       placement.status := 'in_transit';
       placement.vehicle_id := NULL;
       placement.slot := NULL;
+    ELSE
+      SELECT serial INTO displaced_serial FROM batteries
+      WHERE vehicle_id = placement.vehicle_id AND slot = placement.slot AND serial_key <> placement.serial_key;
+      -- Checked first, because an UPDATE of no rows still runs the readings trigger.
+      IF FOUND THEN
+        UPDATE batteries SET status = 'in_transit', vehicle_id = NULL, slot = NULL, moved_at = placement.at
+        WHERE serial = displaced_serial;
+      END IF;
     END IF;
   END IF;
 

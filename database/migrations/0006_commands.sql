@@ -60,3 +60,32 @@ CREATE INDEX notices_undelivered_index ON notices (record_id, type, sequence_num
   WHERE delivered_at IS NULL;
 CREATE INDEX notices_due_index ON notices (next_attempt_at) WHERE delivered_at IS NULL;
 CALL protect_records('notices', 'notice', omitted_columns => '{next_attempt_at}');
+
+-- Locks a vehicle and returns the part of its detail that the roadside rules read.
+-- The read is a second statement, so that it sees what the lock's last holder wrote.
+CREATE FUNCTION lock_vehicle(locked_id uuid, required_zone_id uuid) RETURNS json LANGUAGE plpgsql AS $$
+DECLARE
+  vehicle vehicles;
+BEGIN
+  SELECT * INTO vehicle FROM vehicles
+  WHERE id = locked_id AND zone_id = coalesce(required_zone_id, zone_id) FOR NO KEY UPDATE;
+  IF NOT FOUND THEN
+    RETURN NULL;
+  END IF;
+
+  RETURN json_build_object(
+    'id', vehicle.id,
+    'registration', vehicle.registration,
+    'zoneId', vehicle.zone_id,
+    'status', vehicle.status,
+    'statusReason', vehicle.status_reason,
+    'slotCount', vehicle.slot_count,
+    'riderId', vehicle.rider_id,
+    'rider', (SELECT json_build_object('ref', ref) FROM riders WHERE id = vehicle.rider_id),
+    'keyfob', (SELECT json_build_object('uid', uid) FROM keyfobs WHERE rider_id = vehicle.rider_id AND status = 'active'),
+    'batteries', ARRAY(
+      SELECT json_build_object('serial', serial, 'slot', slot, 'lockState', lock_state)
+      FROM batteries WHERE vehicle_id = vehicle.id
+    )
+  );
+END $$;

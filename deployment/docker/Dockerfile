@@ -13,6 +13,8 @@ RUN npm ci --workspace backend --workspace domain --ignore-scripts --omit dev
 
 FROM node:24-bookworm-slim AS server
 ENV NODE_ENV=production
+# Decoding photos on several threads fragments glibc's default memory arenas.
+ENV MALLOC_ARENA_MAX=2
 WORKDIR /app
 COPY --from=build /app ./
 COPY domain/src domain/src

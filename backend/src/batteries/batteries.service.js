@@ -47,7 +47,7 @@ export class BatteriesService {
       buildStaffAuditContext(caller.id, 'battery.remove', request),
       async transaction => {
         const vehicle = requireFound(
-          await this.vehicles.lockDetail(transaction, {
+          await this.vehicles.lockVehicle(transaction, {
             id: vehicleId,
             zoneId: caller.zoneId,
           }),

@@ -76,7 +76,7 @@ export class CommandLifecycleService {
     const { before, after } = await this.database.runTransaction(
       this.buildAuditContext(knownCommand),
       async transaction => {
-        const vehicle = await this.vehicles.lockDetail(transaction, {
+        const vehicle = await this.vehicles.lockVehicle(transaction, {
           id: knownCommand.vehicleId,
         });
         const stored = await this.commands.findCommand(

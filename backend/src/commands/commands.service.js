@@ -82,7 +82,7 @@ export class CommandsService {
 
   async findOrInsertCommand(transaction, request) {
     const vehicle = requireFound(
-      await this.vehicles.lockDetail(transaction, {
+      await this.vehicles.lockVehicle(transaction, {
         id: request.vehicleId,
         zoneId: request.zoneId,
       }),

@@ -23,17 +23,16 @@ export class VehiclesRepository {
   }
 
   /**
-   * Locks a vehicle and resolves to its detail, or to null if it is absent or
-   * outside the optional `zoneId`. Writers lock a vehicle before its batteries,
-   * keyfobs and commands.
+   * Locks a vehicle and resolves to the part of its detail that the rules read, or
+   * to null if it is absent or outside the optional `zoneId`. Writers lock a vehicle
+   * before its batteries, keyfobs and commands.
    */
-  async lockDetail(transaction, { id, zoneId }) {
-    const vehicle = await transaction.queryRow(
-      `SELECT id, zone_id AS "zoneId" FROM vehicles
-       WHERE id = $1 AND zone_id = coalesce($2, zone_id) FOR NO KEY UPDATE`,
+  async lockVehicle(transaction, { id, zoneId }) {
+    const { vehicle } = await transaction.queryRow(
+      'SELECT lock_vehicle($1, $2) AS vehicle',
       [id, zoneId],
     );
-    return vehicle && this.findDetail(transaction, vehicle);
+    return vehicle;
   }
 
   async findDetail(transaction, { id, zoneId }) {

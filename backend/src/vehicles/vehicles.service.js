@@ -33,7 +33,7 @@ export class VehiclesService {
       buildStaffAuditContext(caller.id, action, change),
       async transaction => {
         const vehicle = requireFound(
-          await this.vehicles.lockDetail(transaction, {
+          await this.vehicles.lockVehicle(transaction, {
             id,
             zoneId: caller.zoneId,
           }),
