@@ -2,6 +2,7 @@ import { StaffService } from '../../backend/src/staff/staff.service';
 import { setUpPhones } from '../support/browserTest';
 import { buildReport } from '../support/requests';
 import { setUpTestServer } from '../support/testServer';
+import { waitUntil } from '../support/waitUntil';
 
 const server = setUpTestServer();
 const { openHome } = setUpPhones(server);
@@ -67,7 +68,9 @@ test('an unsent note is still there after leaving the issue', async () => {
   await phone.fillField('Note', 'Half written');
   await phone.tapButton('Back');
   await phone.tapButton('Battery stuck');
-  expect(await phone.getField('Note').inputValue()).toBe('Half written');
+  expect(await waitUntil(() => phone.getField('Note').inputValue())).toBe(
+    'Half written',
+  );
 });
 
 test('a status change whose reply is lost does not ask to try again', async () => {

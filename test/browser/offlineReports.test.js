@@ -57,6 +57,28 @@ test('check 8: an offline report with two photos is queued, survives a restart, 
   );
 });
 
+test('two queued photos both arrive after the system clears the cache that the camera wrote to', async () => {
+  // In the preview, the camera's temporary files are object URLs.
+  await phone.page.evaluate(() => {
+    const { createObjectURL } = URL;
+    window.temporaryUrls = [];
+    URL.createObjectURL = blob => {
+      window.temporaryUrls.push(createObjectURL(blob));
+      return window.temporaryUrls.at(-1);
+    };
+  });
+  await phone.context.setOffline(true);
+  await writeReport({ photoCount: 2 });
+  await phone.tapButton('Submit report');
+  await phone.expectText('Queued');
+  await phone.page.evaluate(() =>
+    window.temporaryUrls.forEach(URL.revokeObjectURL),
+  );
+
+  await phone.context.setOffline(false);
+  expect((await waitForIssue()).photoPaths).toHaveLength(2);
+});
+
 test('a note on a queued report arrives after it', async () => {
   await phone.context.setOffline(true);
   await writeReport();

@@ -45,7 +45,8 @@ export function usePagedQuery(endpoint, argument, options = {}) {
   return {
     ...status,
     data: currentData?.pages.flatMap(page => page.items) ?? cachedData?.items,
-    isLoadingMore: query.isFetchingNextPage,
+    hasMore: isActive && query.hasNextPage,
+    isFetching: query.isFetching,
     loadMore: () =>
       isActive &&
       query.hasNextPage &&

@@ -1,7 +1,8 @@
+import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { spacing } from '../../config/theme';
 import { useTask } from '../../hooks/useTask';
-import { LoadingBlocks } from './LoadingBlocks';
+import { ActionButton } from './ActionButton';
 import { QueryPlaceholder } from './QueryPlaceholder';
 import { SavedDataNote } from './SavedDataNote';
 
@@ -13,6 +14,7 @@ export function PagedList({
   renderItem,
   getKey = item => item.id,
 }) {
+  const { t } = useTranslation();
   const refresh = useTask();
 
   return (
@@ -30,7 +32,14 @@ export function PagedList({
         query.data ? emptyState : <QueryPlaceholder query={query} />
       }
       ListFooterComponent={
-        query.isLoadingMore ? <LoadingBlocks count={1} /> : null
+        query.hasMore ? (
+          <ActionButton
+            variant="text"
+            label={t('common.loadMore')}
+            isBusy={query.isFetching}
+            onPress={query.loadMore}
+          />
+        ) : null
       }
       refreshing={refresh.isRunning}
       onRefresh={() => refresh.runTask(query.refetch)}

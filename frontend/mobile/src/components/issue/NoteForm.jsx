@@ -1,4 +1,6 @@
 import { noteFormSchema } from '@badlo/domain/schemas/issues';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRuntime } from '../../hooks/useRuntime';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
@@ -14,10 +16,16 @@ export function NoteForm({ issue }) {
   const { device, drafts, location, submitItem } = useRuntime();
   const { runTask, isRunning, error } = useTask();
   const draftKey = getNoteDraftKey(issue.id);
-  const form = useSchemaForm(noteFormSchema, {
-    text: drafts.getDraft(draftKey)?.text ?? '',
-  });
+  const form = useSchemaForm(noteFormSchema, { text: '' });
   const getNoteId = () => drafts.getDraft(draftKey)?.id ?? device.createId();
+
+  // The same issue may be open twice in the stack, and the other form may have sent the draft.
+  const { reset } = form;
+  useFocusEffect(
+    useCallback(() => {
+      reset({ text: drafts.getDraft(draftKey)?.text ?? '' });
+    }, [reset, drafts, draftKey]),
+  );
 
   async function addNote({ text }) {
     await submitItem({
@@ -27,7 +35,7 @@ export function NoteForm({ issue }) {
       vehicle: { id: issue.vehicleId, registration: issue.registration },
       body: { text, ...location.getRecentPosition() },
     });
-    form.reset({ text: '' });
+    reset({ text: '' });
     await drafts.removeDraft(draftKey);
   }
 
