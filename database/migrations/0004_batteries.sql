@@ -109,11 +109,14 @@ CREATE FUNCTION place_battery(placement battery_placement) RETURNS void LANGUAGE
 DECLARE
   battery batteries;
   displaced_serial text;
+  reports_other_position boolean;
 BEGIN
   SELECT * INTO battery FROM batteries WHERE serial_key = placement.serial_key;
   IF battery.event_key = placement.event_key THEN
     RETURN;
   END IF;
+  reports_other_position := (battery.status, battery.vehicle_id, battery.slot)
+    IS DISTINCT FROM (placement.status, placement.vehicle_id, placement.slot);
 
   IF placement.vehicle_id IS NOT NULL THEN
     INSERT INTO vehicle_slots AS stored (vehicle_id, slot, placed_at, event_key)
@@ -165,6 +168,9 @@ BEGIN
       END,
       event_key = coalesce(placement.event_key, event_key)
     WHERE serial = battery.serial;
+  ELSIF reports_other_position AND placement.at > battery.moved_at THEN
+    -- The placement is outdated, but it proves that the battery was elsewhere at that time.
+    UPDATE batteries SET moved_at = placement.at WHERE serial = battery.serial;
   END IF;
 END $$;
 

@@ -161,3 +161,30 @@ test('a fob that is provisioned behind an undelivered correction gets a newer no
     'active',
   ]);
 });
+
+describe('when two placements after an unlock arrive in reverse order', () => {
+  test.each([
+    ['at a station', { status: 'at_station' }, 'locked'],
+    ['in the same slot', {}, 'unlocked'],
+  ])(
+    'and the earlier one is %s, a late confirmation acts as in time order',
+    async (_description, earlierValues, expectedLockState) => {
+      const vehicle = await zone.createVehicle({ charges: [50] });
+      const command = await timeOutCommand(
+        server,
+        zone.agent,
+        buildUnlock(vehicle),
+      );
+      const buildEvent = (delayMs, values) =>
+        buildPlacedEvent(vehicle.batteries[0], vehicle, {
+          ...values,
+          at: new Date(Date.parse(command.createdAt) + delayMs),
+        });
+      await server.sendBatteryEvents(buildEvent(2));
+      await server.sendBatteryEvents(buildEvent(1, earlierValues));
+      expect((await confirmLate(command)).batteries).toMatchObject([
+        { lockState: expectedLockState },
+      ]);
+    },
+  );
+});
