@@ -34,6 +34,12 @@ export async function openPhone(
           .filter({ has: page.getByText(name, { exact: true }) }),
       );
 
+  /** react-native-web blurs a submitted field on a zero timer, which must fire before the next input. */
+  async function submitField() {
+    await page.keyboard.press('Enter');
+    await page.evaluate(() => new Promise(resolve => setTimeout(resolve, 0)));
+  }
+
   const phone = {
     page,
     context,
@@ -111,13 +117,13 @@ export async function openPhone(
 
     async searchFor(query) {
       await page.getByRole('searchbox').fill(query);
-      await page.keyboard.press('Enter');
+      await submitField();
     },
 
     async submitCredentials(email, password) {
       await page.locator('[autocomplete=email]').fill(email);
       await page.locator('[autocomplete=current-password]').fill(password);
-      await page.keyboard.press('Enter');
+      await submitField();
     },
   };
   for (const [name, value] of Object.entries(controls))
