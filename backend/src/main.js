@@ -7,6 +7,9 @@ import {
 } from './config/startupChecks';
 import { createServer } from './createServer';
 
+// Log lines are written 8 KiB at a time, and at least every 100 ms.
+const LOG_BUFFERING = { sync: false, minLength: 8192, periodicFlush: 100 };
+
 async function startListening(server) {
   try {
     return await server.listen();
@@ -30,7 +33,7 @@ async function startServer() {
 
   const logger = pino(
     { level: settings.logLevel },
-    pino.destination({ sync: false }),
+    pino.destination(LOG_BUFFERING),
   );
   const server = await createServer({ settings, logger, adapters });
   // Nest reports http: even when its adapter serves TLS.

@@ -1,7 +1,8 @@
 import { createHmac } from 'node:crypto';
-import { MINUTE_MS } from '@badlo/domain/durations';
+import { MINUTE_MS, SECOND_MS } from '@badlo/domain/durations';
 import { Dependencies, Injectable } from '@nestjs/common';
 import { createSigner, createVerifier } from 'fast-jwt';
+import { LRUCache } from 'lru-cache';
 import { SETTINGS } from '../config/tokens';
 
 const ACCESS_TOKEN_LIFETIME_MS = 15 * MINUTE_MS;
@@ -32,11 +33,16 @@ export class TokensService {
       algorithm: ALGORITHM,
       expiresIn: ACCESS_TOKEN_LIFETIME_MS,
     });
-    this.accessVerifier = createVerifier({
+    const accessVerifier = createVerifier({
       key: accessKey,
       algorithms: [ALGORITHM],
-      cache: VERIFIED_SIGNATURE_CACHE_SIZE,
     });
+    // fast-jwt's own cache hashes each token, which costs about as much as verifying it.
+    const verifiedClaims = new LRUCache({
+      max: VERIFIED_SIGNATURE_CACHE_SIZE,
+      memoMethod: token => accessVerifier(token),
+    });
+    this.cachedAccessVerifier = token => verifiedClaims.memo(token);
     // Without a timestamp, a session and count always give the same refresh token.
     this.refreshSigner = createSigner({
       key: refreshKey,
@@ -58,7 +64,9 @@ export class TokensService {
 
   /** Returns `{ sessionId }`, or null for a forged or expired token. */
   verifyAccessToken(token) {
-    return verifyOrNull(this.accessVerifier, token);
+    const claims = verifyOrNull(this.cachedAccessVerifier, token);
+    // A cached token may have expired since it was verified.
+    return claims && Date.now() < claims.exp * SECOND_MS ? claims : null;
   }
 
   /** Returns `{ sessionId, refreshCount }`, or null for a forged token. */

@@ -1,12 +1,30 @@
 import DataLoader from 'dataloader';
 
-const MAX_BATCH_SIZE = 64;
-// An idle turn takes microseconds, so only a busy server waits, and its batches grow.
+// Small, so that PostgreSQL runs one batch while the server fills the next.
+const MAX_BATCH_SIZE = 8;
+// An idle turn takes microseconds, so only a busy server waits for more keys.
 const BATCH_TURN_COUNT = 12;
 
-function runAfterTurns(callback, turnCount) {
-  if (turnCount === 0) callback();
-  else setImmediate(runAfterTurns, callback, turnCount - 1);
+/** Returns a `batchScheduleFn` that dispatches a batch when it overflows, or after BATCH_TURN_COUNT turns. */
+function createBatchScheduler() {
+  let dispatchOpenBatch = null;
+
+  function closeBatch() {
+    dispatchOpenBatch?.();
+    dispatchOpenBatch = null;
+  }
+
+  function closeAfterTurns(dispatch, turnCount) {
+    if (dispatch !== dispatchOpenBatch) return;
+    if (turnCount === 0) closeBatch();
+    else setImmediate(closeAfterTurns, dispatch, turnCount - 1);
+  }
+
+  return function openBatch(dispatch) {
+    closeBatch();
+    dispatchOpenBatch = dispatch;
+    closeAfterTurns(dispatch, BATCH_TURN_COUNT);
+  };
 }
 
 /**
@@ -18,7 +36,7 @@ export function createBatchLoader(loadBatch) {
   const loader = new DataLoader(loadBatch, {
     cache: false,
     maxBatchSize: MAX_BATCH_SIZE,
-    batchScheduleFn: dispatch => runAfterTurns(dispatch, BATCH_TURN_COUNT),
+    batchScheduleFn: createBatchScheduler(),
   });
   return key => loader.load(key);
 }

@@ -27,6 +27,8 @@ export function createHttpAdapter({ tls, trustProxy }) {
     bodyLimit: MAX_BODY_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
     return503OnClosing: false,
+    // No Express-style middleware is used.
+    skipMiddie: true,
     genReqId: () => randomUUID(),
     // Each route's schema limits its own parameters, and names the one that is too long.
     routerOptions: { maxParamLength: maxHeaderSize },
