@@ -1,5 +1,10 @@
 // These packages ship only ES modules, which Jest cannot load untransformed.
-const ES_MODULE_PACKAGES = ['cookie', 'path-to-regexp'];
+const ES_MODULE_PACKAGES = [
+  'cookie',
+  'p-limit',
+  'path-to-regexp',
+  'yocto-queue',
+];
 
 // These ship JSX, Flow or ES modules, and leave compiling them to Metro.
 const REACT_NATIVE_PACKAGES = [
