@@ -1,7 +1,8 @@
 import { COMMAND_TIMEOUT_MS } from '@badlo/domain/commandRules';
 import { EVENT_TYPES } from '@badlo/domain/schemas/events';
-import { timeField } from '@badlo/domain/schemas/fields';
+import { stringField, timeField } from '@badlo/domain/schemas/fields';
 import { parseInput } from '@badlo/domain/schemas/parseInput';
+import { object } from 'yup';
 import {
   assertSuccessStatus,
   checkHttpConnection,
@@ -12,15 +13,22 @@ const answerSchema = EVENT_TYPES['command.result'].schema
   .omit(['commandId'])
   .shape({ at: timeField().nullable() });
 
+const refusalSchema = object({
+  errorCode: stringField()
+    .matches(/^[\w .:-]{1,100}$/)
+    .required(),
+});
+
 function isRefusalStatus(status) {
   return status >= 400 && status < 500 && status !== 408 && status !== 429;
 }
 
-function getRefusalCode({ status, data }) {
-  const hasCode =
-    typeof data?.errorCode === 'string' &&
-    /^[\w .:-]{1,100}$/.test(data.errorCode);
-  return hasCode ? data.errorCode : `http_${status}`;
+function getRefusalCode({ status, text }) {
+  try {
+    return parseInput(refusalSchema, JSON.parse(text)).errorCode;
+  } catch {
+    return `http_${status}`;
+  }
 }
 
 export function createBatteryBackendClient(settings) {
@@ -34,24 +42,24 @@ export function createBatteryBackendClient(settings) {
     async sendCommand(command, signal) {
       const response = await sendRequest({
         method: 'POST',
-        url: '/commands',
-        data: command,
-        timeout: COMMAND_TIMEOUT_MS,
+        path: '/commands',
+        body: command,
+        timeoutMs: COMMAND_TIMEOUT_MS,
         signal,
       });
       if (response.status === 202) return { state: 'accepted' };
       if (isRefusalStatus(response.status))
         return { state: 'failed', errorCode: getRefusalCode(response) };
       assertSuccessStatus(response);
-      return parseInput(answerSchema, response.data);
+      return parseInput(answerSchema, JSON.parse(response.text));
     },
 
     async sendNotice(notice, signal) {
       assertSuccessStatus(
         await sendRequest({
           method: 'POST',
-          url: '/notices',
-          data: notice,
+          path: '/notices',
+          body: notice,
           signal,
         }),
       );

@@ -1,24 +1,42 @@
-import axios from 'axios';
+import { EnvHttpProxyAgent, request } from 'undici';
 
-export const REQUEST_TIMEOUT_MS = 10_000;
+const DEFAULT_TIMEOUT_MS = 10_000;
 const MAX_RESPONSE_BYTES = 64 * 1024;
 
-/** Returns `sendRequest(config)`, which resolves for any HTTP status and follows no redirect. */
+/** Returns `sendRequest(options)`, which resolves to `{ status, text }` for any HTTP status and follows no redirect. */
 export function createHttpClient({ url, token }) {
-  const client = axios.create({
-    baseURL: url,
-    headers: token ? { authorization: `Bearer ${token}` } : {},
-    timeout: REQUEST_TIMEOUT_MS,
-    maxContentLength: MAX_RESPONSE_BYTES,
-    maxRedirects: 0,
-    validateStatus: null,
+  const dispatcher = new EnvHttpProxyAgent({
+    maxResponseSize: MAX_RESPONSE_BYTES,
   });
+  const headers = {
+    'content-type': 'application/json',
+    'user-agent': 'Badlo',
+    authorization: token && `Bearer ${token}`,
+  };
 
-  return async function sendRequest(config) {
+  return async function sendRequest({
+    method,
+    path,
+    body,
+    signal,
+    timeoutMs = DEFAULT_TIMEOUT_MS,
+  }) {
     try {
-      return await client.request(config);
+      const response = await request(
+        path ? url.replace(/\/+$/, '') + path : url,
+        {
+          method,
+          headers,
+          body: JSON.stringify(body),
+          signal,
+          headersTimeout: timeoutMs,
+          bodyTimeout: timeoutMs,
+          dispatcher,
+        },
+      );
+      return { status: response.statusCode, text: await response.body.text() };
     } catch (error) {
-      // The axios error carries the request, with its token and body, and must not be logged.
+      // The cause is left out: it can quote the response, and this error is logged.
       throw new Error(
         `request to ${new URL(url).host} failed: ${error.message || error.code}`,
       );

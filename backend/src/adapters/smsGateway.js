@@ -10,7 +10,7 @@ export function createSmsGateway(settings) {
   return {
     async sendSms({ to, text }) {
       assertSuccessStatus(
-        await sendRequest({ method: 'POST', data: { to, text } }),
+        await sendRequest({ method: 'POST', body: { to, text } }),
       );
     },
 

@@ -47,6 +47,8 @@ export function parseServiceUrl(text) {
   if (url.protocol === 'http:' && !isLoopbackHost(url.hostname)) {
     throw new Error('an address beyond loopback must use https://.');
   }
+  if (url.username || url.password)
+    throw new Error('expected no user name or password in the URL.');
   return text;
 }
 

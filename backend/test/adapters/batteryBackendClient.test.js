@@ -85,6 +85,20 @@ describe('a command', () => {
     },
   );
 
+  test('answered with more than 64 KiB rejects, to be sent again', async () => {
+    const body = { state: 'acknowledged', padding: 'x'.repeat(64 * 1024) };
+    await expect(sendCommand({ status: 200, body })).rejects.toThrow(
+      'exceeded max size',
+    );
+  });
+
+  test('is not sent once its signal has aborted', async () => {
+    await expect(
+      createClient().sendCommand(COMMAND, AbortSignal.abort()),
+    ).rejects.toThrow('aborted');
+    expect(stub.requests).toEqual([]);
+  });
+
   test.each([302, 307])('does not follow a %i redirect', async status => {
     await expect(
       sendCommand({ status, headers: { location: '/elsewhere' } }),

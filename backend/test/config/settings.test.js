@@ -50,6 +50,7 @@ test.each([
   ['SMTP_URL', 'smtp://user:100%@mail.example'],
   ['MAIL_FROM', 'Badlo'],
   ['SMS_URL', 'http://sms.example'],
+  ['SMS_URL', 'https://badlo:secret@sms.example'],
   ['BATTERY_BACKEND_URL', 'batteries.example'],
   ['BATTERY_BACKEND_URL', 'http://batteries.example'],
   ['BATTERY_BACKEND_URL', 'http://127.0.0.1.example'],
