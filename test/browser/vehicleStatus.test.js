@@ -47,3 +47,12 @@ test('an agent moves a repaired vehicle on, and is not offered blocking', async 
   await phone.tapButton('Save status');
   await phone.expectText('The vehicle is not redeployed');
 });
+
+test('a toast does not cover the next screen that the agent opens', async () => {
+  await pickRedeploymentDay('2099-03-01');
+  await phone.tapButton('Save date');
+  await phone.expectToast('Redeployment set for 1 Mar 2099');
+  await phone.tapButton('Change Status');
+  await phone.fillField('Reason', 'Brakes replaced');
+  expect(await phone.readScreen()).not.toContain('Redeployment set');
+});

@@ -14,6 +14,10 @@ export function showToast(message) {
   AccessibilityInfo.announceForAccessibility(message);
 }
 
+export function hideToast() {
+  Toast.hide();
+}
+
 function SuccessToast({ message }) {
   const { colors } = useTheme();
 
