@@ -65,11 +65,11 @@ describe('Codegen', () => {
   for (const platform of ['android', 'ios']) {
     test(`generates ${platform} sources for every spec`, async () => {
       const outputPath = join(outputDirectory, platform);
-      await runReactNative([
-        'codegen',
-        `--platform=${platform}`,
-        `--outputPath=${outputPath}`,
-      ]);
+      await runReactNative(
+        ['codegen', `--platform=${platform}`, `--outputPath=${outputPath}`],
+        // Codegen leaves a directory for each spec in TMPDIR.
+        { TMPDIR: outputDirectory },
+      );
       const paths = readdirSync(outputPath, { recursive: true });
       assert.notEqual(specNames.length, 0);
       assert.deepEqual(
