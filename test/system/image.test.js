@@ -42,7 +42,7 @@ test.each([
       'package.json',
     ],
   ],
-  ['backend', ['dist', 'package.json']],
+  ['backend', ['dist', 'node_modules', 'package.json']],
   ['domain', ['package.json', 'src']],
   ['node_modules/@badlo', ['backend', 'domain']],
 ])(
@@ -53,7 +53,10 @@ test.each([
 );
 
 test('the image holds no phone, build or test package', async () => {
-  const names = await listImageDirectory('node_modules');
+  const names = [
+    ...(await listImageDirectory('node_modules')),
+    ...(await listImageDirectory('backend/node_modules')),
+  ];
   expect(
     names.filter(name =>
       /react|metro|babel|vite|jest|eslint|playwright/.test(name),
