@@ -31,6 +31,10 @@ export async function assertValidJpeg(bytes) {
 /** Re-encodes the pixels alone, upright, which drops any embedded location. */
 export function removeMetadata(bytes) {
   return limitDecoding(() =>
-    sharp(bytes, { failOn: 'error' }).autoOrient().jpeg().toBuffer(),
+    sharp(bytes, { failOn: 'error' })
+      .autoOrient()
+      // Optimised coding would hold the whole image in memory.
+      .jpeg({ optimiseCoding: false })
+      .toBuffer(),
   );
 }
